@@ -1,0 +1,50 @@
+const { transform } = require('jest-expo/jest-preset');
+
+// Date assertions need a fixed zone, and this one has daylight saving time.
+process.env.TZ = 'Europe/Berlin';
+
+const transformedPackages = [
+  '.*react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gluestack-ui',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+];
+
+const createProject = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The precompiled build logs a mixed-worklet error for every row; Metro also uses this path.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', [
+      '<rootDir>/tests/{unit,screens}/**/*.test.ts?(x)',
+      '!**/*.android.test.*',
+    ]),
+    // `*.android.test.*` runs on Android only, `*.platforms.test.*` on both platforms.
+    createProject('android', [
+      '<rootDir>/tests/{unit,screens}/**/*.{android,platforms}.test.ts?(x)',
+    ]),
+  ],
+};
