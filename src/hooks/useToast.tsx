@@ -1,0 +1,26 @@
+import { createToastHook } from '@gluestack-ui/toast';
+import type { PropsWithChildren } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { ToastMessage, type ToastTone } from '@/src/components/ui/ToastMessage';
+
+const DURATIONS_MS: Record<ToastTone, number> = { success: 2000, info: 3500, error: 5000 };
+
+// The library needs both wrappers to dismiss a toast. `ToastMessage` animates itself.
+const PassThrough = ({ children }: PropsWithChildren) => children;
+
+const useGluestackToast = createToastHook(PassThrough, PassThrough);
+
+export function useToast() {
+  const { show, closeAll } = useGluestackToast();
+
+  return (message: string, tone: ToastTone = 'success') => {
+    closeAll();
+    AccessibilityInfo.announceForAccessibility(message);
+    show({
+      placement: 'top',
+      duration: DURATIONS_MS[tone],
+      render: () => <ToastMessage message={message} tone={tone} />,
+    });
+  };
+}

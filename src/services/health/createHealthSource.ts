@@ -1,0 +1,3 @@
+import type { HealthSource } from '@/src/types/health';
+
+export declare function createHealthSource(): HealthSource;

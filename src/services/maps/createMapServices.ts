@@ -1,0 +1,5 @@
+import type { MapServices } from '@/src/types/mapServices';
+
+export function createMapServices(): MapServices {
+  return {};
+}

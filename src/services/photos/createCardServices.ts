@@ -1,0 +1,5 @@
+import type { CardServices } from '@/src/types/cardServices';
+
+export function createCardServices(): CardServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReportServices } from '@/src/types/reportServices';
+
+export function createReportServices(): ReportServices {
+  return {};
+}
