@@ -1,0 +1,64 @@
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
+
+import { createHealthFake, toFakeRun, type FakeRun, type HealthFakeState } from '@/dev/healthFake';
+import { parseRunFile } from '@/dev/runFiles/parseRunFile';
+import { createSampleRun } from '@/dev/samples/sampleRun';
+import {
+  createFixedRuns,
+  createSampleYear,
+  createSpreadRuns,
+  ULTRA_PLAN,
+} from '@/dev/samples/sampleSets';
+import type { HealthSource } from '@/src/types/health';
+
+import type { Scenarios } from './scenarios';
+
+const HEALTH_SCENARIOS: Record<string, (today: Date) => Partial<HealthFakeState>> = {
+  android: () => ({ kind: 'healthConnect' }),
+  firstLaunch: () => ({ access: 'notRequested' }),
+  denied: () => ({ access: 'notRequested', accessAfterRequest: 'denied' }),
+  unavailable: () => ({ access: 'unavailable', accessAfterRequest: 'unavailable' }),
+  updateRequired: () => ({
+    kind: 'healthConnect',
+    access: 'updateRequired',
+    accessAfterRequest: 'updateRequired',
+  }),
+  unknown: () => ({ access: 'unknown', accessAfterRequest: 'unknown', runs: [] }),
+  slow: () => ({ latencyMs: 4000 }),
+  error: () => ({ failure: 'unavailable' }),
+  locked: () => ({ failure: 'locked' }),
+  empty: () => ({ runs: [] }),
+  fixed: (today) => ({ runs: createFixedRuns(today) }),
+  ultra: (today) => ({ runs: [createSampleRun({ ...ULTRA_PLAN, start: startOfDay(today) })] }),
+  runs12: (today) => ({ runs: createSpreadRuns(12, startOfMonth(subMonths(today, 1)), 24) }),
+  runs400: (today) => ({ runs: createSpreadRuns(400, startOfYear(today), 365) }),
+  runs4000: (today) => ({ runs: createSpreadRuns(4000, startOfYear(today), 365) }),
+};
+
+/** Loads the files in RUNS_DIRECTORY, moved into the current month so that the list shows them. */
+async function loadRecordedRuns(today: Date): Promise<FakeRun[]> {
+  const response = await fetch('/api/runs');
+  if (!response.ok) throw new Error(await response.text());
+  const files: { name: string; json: unknown }[] = await response.json();
+  return files.map(({ name, json }, index) => {
+    const day = subDays(startOfDay(today), index % today.getDate());
+    const start = set(day, { hours: 7, minutes: index });
+    return toFakeRun(parseRunFile(json, name, start));
+  });
+}
+
+export async function createPreviewHealth(scenarios: Scenarios): Promise<HealthSource> {
+  const today = new Date();
+  const recordedRuns = await loadRecordedRuns(today);
+  const state = { runs: recordedRuns.length > 0 ? recordedRuns : createSampleYear(today) };
+  for (const name of scenarios) Object.assign(state, HEALTH_SCENARIOS[name]?.(today));
+  return {
+    ...createHealthFake(state),
+    openSettings: async () => window.alert('On a phone, this opens the health settings.'),
+  };
+}
