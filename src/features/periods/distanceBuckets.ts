@@ -1,0 +1,55 @@
+import { bisectRight } from 'd3-array';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { format } from 'date-fns/format';
+
+import type { Workout } from '@/src/types/workout';
+
+import { countDays, isInRange, type PeriodRange, type WeekStart } from './periodRange';
+
+export type DistanceBucket = PeriodRange & {
+  distanceM: number;
+  /** An axis label: "Mon", "14", "14 Jan" or "Jan". */
+  label: string;
+};
+
+export type DistanceBuckets = { interval: 'day' | 'week' | 'month'; buckets: DistanceBucket[] };
+
+function selectBucketRule(dayCount: number) {
+  if (dayCount <= 7) return { interval: 'day', labelPattern: 'EEE' } as const;
+  if (dayCount <= 31) return { interval: 'day', labelPattern: 'd' } as const;
+  if (dayCount <= 184) return { interval: 'week', labelPattern: 'd MMM' } as const;
+  return { interval: 'month', labelPattern: 'MMM' } as const;
+}
+
+const START_GENERATORS = {
+  day: eachDayOfInterval,
+  week: eachWeekOfInterval,
+  month: eachMonthOfInterval,
+};
+
+/** Sums distance per day, week or month, in at most 31 buckets that cover `range` exactly. */
+export function getDistanceBuckets(
+  workouts: readonly Workout[],
+  range: PeriodRange,
+  weekStartsOn: WeekStart,
+): DistanceBuckets {
+  const { interval, labelPattern } = selectBucketRule(countDays(range));
+  const starts = START_GENERATORS[interval](
+    { start: range.from, end: range.to - 1 },
+    { weekStartsOn },
+  ).map((start) => Math.max(start.getTime(), range.from));
+
+  const buckets = starts.map((from, index) => ({
+    from,
+    to: starts[index + 1] ?? range.to,
+    distanceM: 0,
+    label: format(from, labelPattern),
+  }));
+  for (const { start, distanceM } of workouts) {
+    if (!isInRange(start, range)) continue;
+    buckets[bisectRight(starts, start.getTime()) - 1].distanceM += distanceM ?? 0;
+  }
+  return { interval, buckets };
+}
