@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { projectRoute } from '@/src/features/charts/routeProjection';
+import type { RouteShape } from '@/src/types/analysis';
+import type { Size } from '@/src/types/geometry';
+
+type RouteLineProps = {
+  route: RouteShape;
+  size: Size;
+  color: string;
+  strokeWidth?: number;
+  hasStartDot?: boolean;
+};
+
+/** Radius of the start dot in stroke widths. */
+const START_DOT_RADIUS = 1.5;
+
+/** The plain route, as large as fits in `size`. It is decorative: the caller supplies any label. */
+export function RouteLine({ route, size, color, strokeWidth = 2, hasStartDot }: RouteLineProps) {
+  const dotRadius = START_DOT_RADIUS * strokeWidth;
+  const { path, start } = projectRoute(route, size, hasStartDot ? dotRadius : strokeWidth);
+
+  return (
+    <View aria-hidden style={size}>
+      <Svg {...size} viewBox={`0 0 ${size.width} ${size.height}`}>
+        <Path
+          d={path}
+          fill="none"
+          stroke={color}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        {hasStartDot && <Circle cx={start.x} cy={start.y} r={dotRadius} fill={color} />}
+      </Svg>
+    </View>
+  );
+}
