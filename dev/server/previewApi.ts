@@ -1,5 +1,6 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
+import { createPdfjsEndpoint } from './pdfjsEndpoint';
 import { handlePrint } from './printEndpoint';
 import { handleRuns } from './runsEndpoint';
 
@@ -8,6 +9,8 @@ type Endpoint = (request: IncomingMessage, response: ServerResponse) => Promise<
 const ENDPOINTS: Record<string, Endpoint | undefined> = {
   'GET /api/runs': handleRuns,
   'POST /api/print': handlePrint,
+  'GET /api/pdf.mjs': createPdfjsEndpoint('pdf.min.mjs'),
+  'GET /api/pdf.worker.mjs': createPdfjsEndpoint('pdf.worker.min.mjs'),
 };
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
