@@ -14,7 +14,9 @@ export type DistanceBucket = PeriodRange & {
   label: string;
 };
 
-export type DistanceBuckets = { interval: 'day' | 'week' | 'month'; buckets: DistanceBucket[] };
+type BucketInterval = 'day' | 'week' | 'month';
+
+export type DistanceBuckets = { interval: BucketInterval; buckets: DistanceBucket[] };
 
 function selectBucketRule(dayCount: number) {
   if (dayCount <= 7) return { interval: 'day', labelPattern: 'EEE' } as const;
@@ -23,11 +25,12 @@ function selectBucketRule(dayCount: number) {
   return { interval: 'month', labelPattern: 'MMM' } as const;
 }
 
-const START_GENERATORS = {
-  day: eachDayOfInterval,
-  week: eachWeekOfInterval,
-  month: eachMonthOfInterval,
-};
+function listIntervalStarts(interval: BucketInterval, range: PeriodRange, weekStartsOn: WeekStart) {
+  const bounds = { start: range.from, end: range.to - 1 };
+  if (interval === 'day') return eachDayOfInterval(bounds);
+  if (interval === 'week') return eachWeekOfInterval(bounds, { weekStartsOn });
+  return eachMonthOfInterval(bounds);
+}
 
 /** Sums distance per day, week or month, in at most 31 buckets that cover `range` exactly. */
 export function getDistanceBuckets(
@@ -36,10 +39,9 @@ export function getDistanceBuckets(
   weekStartsOn: WeekStart,
 ): DistanceBuckets {
   const { interval, labelPattern } = selectBucketRule(countDays(range));
-  const starts = START_GENERATORS[interval](
-    { start: range.from, end: range.to - 1 },
-    { weekStartsOn },
-  ).map((start) => Math.max(start.getTime(), range.from));
+  const starts = listIntervalStarts(interval, range, weekStartsOn).map((start) =>
+    Math.max(start.getTime(), range.from),
+  );
 
   const buckets = starts.map((from, index) => ({
     from,

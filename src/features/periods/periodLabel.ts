@@ -22,6 +22,7 @@ export function formatPeriodLabel(range: PeriodRange): string {
   if (isSameMonth(from, lastDay)) {
     return hasWholeMonths ? format(from, 'MMMM yyyy') : joinWithLastDay('d');
   }
-  const isWholeYear = hasWholeMonths && new Date(from).getMonth() === 0 && lastDay.getMonth() === 11;
+  const isWholeYear =
+    hasWholeMonths && new Date(from).getMonth() === 0 && lastDay.getMonth() === 11;
   return isWholeYear ? format(from, 'yyyy') : joinWithLastDay('d MMM');
 }

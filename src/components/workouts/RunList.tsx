@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/constants/theme';
+import type { SwipeStartHandler } from '@/src/hooks/useExclusiveSwipe';
+import type { RootNavigation } from '@/src/types/navigation';
+import type { Workout } from '@/src/types/workout';
+
+import { RunRow } from './RunRow';
+
+type RunListProps = {
+  runs: Workout[] | undefined;
+  header: ReactElement;
+  /** Shown while there are no rows. */
+  placeholder: ReactElement;
+  onRefresh: () => Promise<unknown>;
+  onSwipeStart: SwipeStartHandler;
+};
+
+// The default would scroll to keep a row in view when the period changes or a new run arrives.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+export function RunList({ runs, header, placeholder, onRefresh, onSwipeStart }: RunListProps) {
+  const navigation = useNavigation<RootNavigation>();
+  const launchCard = (workoutId: string) => navigation.navigate('CardEditor', { workoutId });
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const openDetails = (workoutId: string) => navigation.navigate('WorkoutDetail', { workoutId });
+  const exportRun = (workoutId: string) =>
+    navigation.navigate('ReportPreview', { kind: 'run', workoutId });
+
+  const refreshRuns = async () => {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  };
+
+  const renderRow = ({ item }: { item: Workout }) => (
+    <View style={styles.row}>
+      <RunRow
+        workout={item}
+        onMakeCard={launchCard}
+        onOpenDetails={openDetails}
+        onExport={exportRun}
+        onSwipeStart={onSwipeStart}
+      />
+    </View>
+  );
+
+  return (
+    <FlashList
+      testID="run-list"
+      data={runs}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<View style={styles.row}>{placeholder}</View>}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshRuns}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+});
