@@ -1,0 +1,39 @@
+import { bisectLeft } from 'd3-array';
+
+/**
+ * A piecewise linear function with `xs` in ascending order. Parallel arrays keep long recordings
+ * fast on Hermes, which has no JIT compiler.
+ */
+export type Curve = { xs: number[]; ys: number[] };
+
+/** `index` is the lower bound of `x` in `xs`. */
+function interpolateAt({ xs, ys }: Curve, x: number, index: number): number {
+  if (index === 0) return ys[0];
+  if (index === xs.length) return ys[index - 1];
+  const fraction = (x - xs[index - 1]) / (xs[index] - xs[index - 1]);
+  return ys[index - 1] + fraction * (ys[index] - ys[index - 1]);
+}
+
+/** Returns y at `x`, constant beyond both ends. `curve` must not be empty. */
+export function interpolate(curve: Curve, x: number): number {
+  return interpolateAt(curve, x, bisectLeft(curve.xs, x));
+}
+
+/** Returns `interpolate` for calls with ascending `x`, in amortised constant time. */
+export function createInterpolator(curve: Curve): (x: number) => number {
+  const { xs } = curve;
+  let index = 0;
+  return (x) => {
+    while (index < xs.length && xs[index] < x) index++;
+    return interpolateAt(curve, x, index);
+  };
+}
+
+/** Swaps the axes of a non-decreasing curve. The inverse returns the first x that reaches a y. */
+export function invertCurve({ xs, ys }: Curve): Curve {
+  return { xs: ys, ys: xs };
+}
+
+export function getLast<Item>(items: Item[]): Item {
+  return items[items.length - 1];
+}

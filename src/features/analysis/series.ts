@@ -1,0 +1,43 @@
+import type { Series, SeriesPoint } from '@/src/types/analysis';
+
+import { createInterpolator, type Curve } from './curve';
+
+export const MAX_SERIES_POINT_COUNT = 300;
+
+/** Keeps both ends, and the lowest and the highest point of each bucket of consecutive points. */
+function selectExtremeIndices(values: number[]): number[] {
+  if (values.length <= MAX_SERIES_POINT_COUNT) return values.map((_, index) => index);
+  const bucketSize = Math.ceil(values.length / (MAX_SERIES_POINT_COUNT / 2 - 1));
+  const indices = [0];
+  for (let first = 0; first < values.length; first += bucketSize) {
+    const end = Math.min(first + bucketSize, values.length);
+    let lowest = first;
+    let highest = first;
+    for (let index = first + 1; index < end; index++) {
+      if (values[index] < values[lowest]) lowest = index;
+      else if (values[index] > values[highest]) highest = index;
+    }
+    indices.push(Math.min(lowest, highest), Math.max(lowest, highest));
+  }
+  return [...new Set([...indices, values.length - 1])];
+}
+
+function downsample({ xs, ys }: Curve): SeriesPoint[] {
+  return selectExtremeIndices(ys).map((index) => ({ x: xs[index], y: ys[index] }));
+}
+
+function toSeries(axis: Series['axis'], points: SeriesPoint[]): Series | null {
+  return points.length > 1 && points[0].x < points[points.length - 1].x ? { axis, points } : null;
+}
+
+/** Returns null when the curve has no extent along x. */
+export function createSeries(axis: Series['axis'], curve: Curve): Series | null {
+  return toSeries(axis, downsample(curve));
+}
+
+/** Plots a curve over active time against the distance covered at each time. */
+export function createDistanceSeries(curve: Curve, distance: Curve): Series | null {
+  const getDistanceM = createInterpolator(distance);
+  const points = downsample(curve).map(({ x, y }) => ({ x: getDistanceM(x), y }));
+  return toSeries('distance', points);
+}

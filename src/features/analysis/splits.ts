@@ -1,0 +1,49 @@
+import { pairs, range } from 'd3-array';
+
+import type { Split } from '@/src/types/analysis';
+import type { DistanceUnit } from '@/src/types/settings';
+import { getPaceSecPerKm, METERS_PER_UNIT } from '@/src/utils/units';
+
+import { getLast, interpolate, invertCurve, type Curve } from './curve';
+import { getMeanHeartRate, type HeartRateCurve } from './heartRate';
+
+type SplitSources = { distance: Curve; heartRate: HeartRateCurve; altitude: Curve | null };
+
+/** A shorter remainder joins the last whole split. */
+const MIN_PARTIAL_SPLIT_M = 10;
+/** How far before the first or after the last altitude that altitude still applies. */
+const MAX_ALTITUDE_HOLD_SEC = 60;
+
+function getElevationChangeM(altitude: Curve | null, fromSec: number, toSec: number) {
+  const isCovered =
+    altitude &&
+    fromSec >= altitude.xs[0] - MAX_ALTITUDE_HOLD_SEC &&
+    toSec <= getLast(altitude.xs) + MAX_ALTITUDE_HOLD_SEC;
+  return isCovered ? interpolate(altitude, toSec) - interpolate(altitude, fromSec) : null;
+}
+
+/** The splits add up to the last point of `distance`. */
+export function createSplits(
+  { distance, heartRate, altitude }: SplitSources,
+  unit: DistanceUnit,
+): Split[] {
+  const totalM = getLast(distance.ys);
+  const timeByDistance = invertCurve(distance);
+  const boundaries = range(0, totalM - MIN_PARTIAL_SPLIT_M, METERS_PER_UNIT[unit]).map(
+    (distanceM) => ({ distanceM, timeSec: interpolate(timeByDistance, distanceM) }),
+  );
+  boundaries.push({ distanceM: totalM, timeSec: getLast(distance.xs) });
+
+  return pairs(boundaries).map(([from, to], index) => {
+    const distanceM = to.distanceM - from.distanceM;
+    const durationSec = to.timeSec - from.timeSec;
+    return {
+      index: index + 1,
+      distanceM,
+      durationSec,
+      paceSecPerKm: getPaceSecPerKm(durationSec, distanceM) ?? 0,
+      avgHeartRate: getMeanHeartRate(heartRate, from.timeSec, to.timeSec),
+      elevDeltaM: getElevationChangeM(altitude, from.timeSec, to.timeSec),
+    };
+  });
+}
