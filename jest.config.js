@@ -18,11 +18,18 @@ const transformedPackages = [
   'yocto-queue',
 ];
 
+// Metro compiles `import()` itself, and Jest cannot run it uncompiled.
+const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
+const scriptTransform = [
+  babelJest,
+  { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+];
+
 const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
-  transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
+  transform: { ...transform, '\\.[jt]sx?$': scriptTransform, '\\.mjs$': scriptTransform },
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
