@@ -1,0 +1,113 @@
+import { getRunCharts } from '@/src/features/charts/runCharts';
+import {
+  formatRunType,
+  getDynamicsMetrics,
+  getHeadlineMetrics,
+} from '@/src/features/workouts/runMetrics';
+import type { FastestEffort, RunAnalysis } from '@/src/types/analysis';
+import type { ReportContext } from '@/src/types/report';
+import type { DistanceUnit } from '@/src/types/settings';
+import type { Workout } from '@/src/types/workout';
+import { formatClockTime, formatLongDate } from '@/src/utils/formatDates';
+import { formatDuration, formatPace, joinQuantity } from '@/src/utils/formatMetrics';
+
+import type { LoadMapBackground } from '../mapBackgrounds';
+import { countPages } from '../pagination';
+import type { ReportRun } from '../runReader';
+import { html, type Markup } from './markup';
+import { createHeadlineSection, createTileSections, type Metric } from './metrics';
+import { CONTENT_WIDTH, PAGE_BODY_HEIGHTS } from './pageGeometry';
+import { renderPages, type PageHeading } from './pages';
+import { createRouteMapSection } from './routeMap';
+import { createSplitsTable, createStagesTable } from './runTables';
+import { createBlockSection, createNoticeSection, type Section } from './section';
+import { renderSeriesChart } from './seriesChart';
+import { createSplitsBesideChartsSection } from './splitsBesideCharts';
+import { createTableSection } from './table';
+
+export type RunPageOptions = Pick<ReportContext, 'settings' | 'locale'> & {
+  /** Such as "Workout report" or "Run 3 of 12". */
+  label: string;
+  loadBackground: LoadMapBackground;
+};
+
+const CHART_HEIGHTS = { min: 120, max: 240 };
+const MAX_SPLIT_COUNT_BESIDE_CHARTS = 32;
+const MIN_SPLIT_COUNT_FOR_TWO_TRACKS = 8;
+const MIN_REPORTED_PAUSE_SEC = 5;
+
+const UNREADABLE_NOTICE =
+  'The details of this run could not be read. The totals above come from the list of runs.';
+const MISSING_ROUTE_NOTICE =
+  'The map is left out: the route of this run was not shared with Runprint or could not be read.';
+
+function createHeading(workout: Workout, { label, locale }: RunPageOptions): PageHeading {
+  const { start, end, durationSec, sourceName } = workout;
+  const times = [start, end].map((time) => formatClockTime(time, locale.uses24HourClock));
+  const pausedSec = (end.getTime() - start.getTime()) / 1000 - durationSec;
+  const pause = pausedSec >= MIN_REPORTED_PAUSE_SEC && ` · ${formatDuration(pausedSec)} paused`;
+  return {
+    label: `${label} · ${formatRunType(workout)}`,
+    title: formatLongDate(start),
+    // `bdi` keeps a right-to-left name from reordering the text around it.
+    subtitle: html`${times.join(' – ')}${pause} · Recorded by <bdi>${sourceName}</bdi>`,
+  };
+}
+
+export function createEffortMetric(effort: FastestEffort, unit: DistanceUnit): Metric {
+  return {
+    label: effort.name,
+    quantity: { value: formatDuration(effort.durationSec), unit: '' },
+    note: joinQuantity(formatPace(effort.paceSecPerKm, unit)),
+  };
+}
+
+/** Uses the two-column layout where that fits on one page, and full-width charts otherwise. */
+function createAnalysisSections(analysis: RunAnalysis, leadingSections: Section[]): Section[] {
+  const { unit, splits, stages, dynamics, fastestEfforts } = analysis;
+  const charts = getRunCharts(analysis);
+  const splitsTable = createSplitsTable(analysis);
+  const surroundSections = (sections: Section[]) => [
+    ...leadingSections,
+    ...(stages.length > 0 ? [createTableSection(createStagesTable(analysis))] : []),
+    ...sections,
+    ...createTileSections([
+      {
+        title: 'Fastest efforts',
+        metrics: fastestEfforts.map((effort) => createEffortMetric(effort, unit)),
+      },
+      { title: 'Running dynamics', metrics: getDynamicsMetrics(dynamics, unit) },
+    ]),
+  ];
+
+  if (charts.length > 1 && splits.length > 0 && splits.length <= MAX_SPLIT_COUNT_BESIDE_CHARTS) {
+    const sections = surroundSections([createSplitsBesideChartsSection(splitsTable, charts, unit)]);
+    if (countPages(sections, PAGE_BODY_HEIGHTS) === 1) return sections;
+  }
+  const trackCount = splits.length >= MIN_SPLIT_COUNT_FOR_TWO_TRACKS ? 2 : 1;
+  return surroundSections([
+    ...charts.map((chart) =>
+      createBlockSection(CHART_HEIGHTS, (height) =>
+        renderSeriesChart(chart, unit, { width: CONTENT_WIDTH, height }),
+      ),
+    ),
+    ...(splits.length > 0 ? [createTableSection(splitsTable, trackCount)] : []),
+  ]);
+}
+
+function createSections(run: ReportRun, { settings, loadBackground }: RunPageOptions): Section[] {
+  const { workout, analysis, isRouteMissing } = run;
+  const { unit, hideRouteEndsOnReports: areEndsHidden } = settings;
+  const sections = [createHeadlineSection(getHeadlineMetrics(workout, unit))];
+  if (!analysis) return [...sections, createNoticeSection(UNREADABLE_NOTICE)];
+
+  if (isRouteMissing) sections.push(createNoticeSection(MISSING_ROUTE_NOTICE));
+  const { route } = analysis;
+  if (route) sections.push(createRouteMapSection({ route, unit, areEndsHidden, loadBackground }));
+  return createAnalysisSections(analysis, sections);
+}
+
+/** The page count does not depend on the result of `options.loadBackground`. */
+export function renderRunPages(run: ReportRun, options: RunPageOptions): Promise<Markup[]> {
+  return renderPages(createHeading(run.workout, options), createSections(run, options));
+}

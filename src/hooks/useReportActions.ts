@@ -1,0 +1,35 @@
+import { useRef } from 'react';
+
+import { useServices } from '@/src/contexts/servicesContext';
+import type { ExportedFile } from '@/src/types/services';
+
+import { useToast } from './useToast';
+
+type ReportAction = 'share' | 'save';
+
+const FAILURE_MESSAGES: Record<ReportAction, string> = {
+  share: 'The report could not be shared. Try again.',
+  save: 'The report could not be saved. Free up some space, choose another folder or use Share.',
+};
+
+/** One action runs at a time: both open a system sheet, and Android refuses a second. */
+export function useReportActions(file: ExportedFile) {
+  const { report, system } = useServices();
+  const showToast = useToast();
+  const isBusy = useRef(false);
+
+  async function runAction(action: ReportAction, perform: () => Promise<void>) {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    await perform().catch(() => showToast(FAILURE_MESSAGES[action], 'error'));
+    isBusy.current = false;
+  }
+
+  return {
+    shareReport: () => runAction('share', () => system.shareFile(file)),
+    saveReport: () =>
+      runAction('save', async () => {
+        if ((await report.saveToFiles(file)) === 'saved') showToast('Saved to Files');
+      }),
+  };
+}
