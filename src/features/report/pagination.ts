@@ -1,4 +1,4 @@
-import { range, sum } from 'd3-array';
+import { least, range, sum } from 'd3-array';
 
 /** Heights are in CSS pixels. A section that cannot be divided has one row. */
 export type SectionSize = {
@@ -26,7 +26,7 @@ export const SECTION_GAP = 18;
 export const MIN_FRAGMENT_ROW_COUNT = 6;
 
 /** From 1, where rows have their maximum height, down to 0, where they have their minimum. */
-const STRETCH_FACTORS = range(20, -1, -1).map((step) => step / 20);
+const STRETCH_FACTORS = range(10, -1, -1).map((step) => step / 10);
 
 function getPageHeight(heights: PageHeights, pageIndex: number): number {
   return pageIndex === 0 ? heights.first : heights.following;
@@ -99,19 +99,23 @@ export function countPages(sections: SectionSize[], heights: PageHeights): numbe
   return breakPages(sections, heights, 0).length;
 }
 
-/**
- * Distributes `sections` over the fewest pages. It breaks pages at the largest row heights that
- * keep that count, so that the last page is not left nearly empty.
- */
+/** The unfilled height of the emptiest page, with every row at its maximum height. */
+function measureLargestGap(pages: PageRows<SectionSize>[], heights: PageHeights): number {
+  const gaps = pages.map((page, index) => getPageHeight(heights, index) - measurePage(page, 1));
+  return Math.max(0, ...gaps);
+}
+
+/** Distributes `sections` over the fewest pages, with the breaks that fill those pages best. */
 export function paginate<Section extends SectionSize>(
   sections: Section[],
   heights: PageHeights,
 ): Fragment<Section>[][] {
-  const pageCount = countPages(sections, heights);
-  const stretch = STRETCH_FACTORS.find(
-    (factor) => breakPages(sections, heights, factor).length === pageCount,
+  const tightestPages = breakPages(sections, heights, 0);
+  const candidates = STRETCH_FACTORS.map((stretch) => breakPages(sections, heights, stretch)).filter(
+    (pages) => pages.length === tightestPages.length,
   );
-  return breakPages(sections, heights, stretch ?? 0).map((page, pageIndex) =>
+  const pages = least(candidates, (candidate) => measureLargestGap(candidate, heights));
+  return (pages ?? tightestPages).map((page, pageIndex) =>
     fillPage(page, getPageHeight(heights, pageIndex)),
   );
 }

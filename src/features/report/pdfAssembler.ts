@@ -5,10 +5,9 @@ import { range } from 'd3-array';
 import { PAPER_SIZE_PT, paperColors } from '@/constants/paper';
 
 import { FOOTER_BASELINE, FOOTER_FONT_SIZE, PAGE_MARGIN, PAGE_SIZE } from './html/pageGeometry';
+import { addOutline, type Bookmark } from './pdfOutline';
 
 const POINTS_PER_PIXEL = PAPER_SIZE_PT.width / PAGE_SIZE.width;
-
-export type PdfAssembler = Awaited<ReturnType<typeof createPdfAssembler>>;
 
 function stampPageNumbers(document: PDFDocument): void {
   const font = document.embedStandardFont(StandardFonts.Helvetica);
@@ -47,12 +46,14 @@ export async function createPdfAssembler(title: string) {
       pages.push(...(await document.copyPages(chunk, range(expectedPageCount))));
     },
 
-    /** The page appended at `firstPageIndex` and those after it move to the front. */
-    async save(firstPageIndex: number): Promise<{ bytes: Uint8Array; pageCount: number }> {
-      for (const page of [...pages.slice(firstPageIndex), ...pages.slice(0, firstPageIndex)]) {
-        document.addPage(page);
-      }
+    moveLastPagesToFront(pageCount: number): void {
+      pages.unshift(...pages.splice(-pageCount));
+    },
+
+    async save(bookmarks: Bookmark[] = []): Promise<{ bytes: Uint8Array; pageCount: number }> {
+      for (const page of pages) document.addPage(page);
       stampPageNumbers(document);
+      if (bookmarks.length > 0) addOutline(document, bookmarks);
       const bytes = await document.save({ useObjectStreams: false });
       return { bytes, pageCount: pages.length };
     },

@@ -33,6 +33,7 @@ export function createPeriodRenderer(
   const loadMap = createMapLoader(context, runCount);
   const entries: PeriodEntry[] = [];
   let runPageCount = 0;
+  let summaryPages: Markup[] = [];
   let nextResolutionScale = 1;
 
   async function renderRun(run: NumberedRun, resolutionScale: number): Promise<Markup[]> {
@@ -62,7 +63,7 @@ export function createPeriodRenderer(
     if (runs.length === 0) return null;
 
     const isFinal = entries.length === runCount;
-    const summaryPages = isFinal ? await renderPeriodPages({ ...context, range, entries }) : [];
+    if (isFinal) summaryPages = await renderPeriodPages({ ...context, range, entries });
     return {
       pages: [...runPages, ...summaryPages],
       runCount: runs.length,
@@ -70,7 +71,7 @@ export function createPeriodRenderer(
       async renderAgain(retryScale) {
         const pages: Markup[] = [];
         for (const run of runs) pages.push(...(await renderRun(run, retryScale)));
-        return [...pages, ...summaryPages];
+        return isFinal ? [...pages, ...summaryPages] : pages;
       },
     };
   }
@@ -85,5 +86,5 @@ export function createPeriodRenderer(
     );
   }
 
-  return { renderNextChunk, recordPrintedSize, getRunPageCount: () => runPageCount };
+  return { renderNextChunk, recordPrintedSize, getContents: () => ({ entries, summaryPageCount: summaryPages.length }) };
 }

@@ -6,7 +6,7 @@ import { throwIfCancelled } from './cancellation';
 import { createPdfAssembler } from './pdfAssembler';
 import { createPeriodRenderer } from './periodRenderer';
 import { printChunk } from './printChunk';
-import { getPeriodReportNames } from './reportNames';
+import { getPeriodReportNames, getRunReportNames } from './reportNames';
 
 /** `workouts` is newest first and not empty. */
 export async function printPeriodReport(
@@ -36,5 +36,13 @@ export async function printPeriodReport(
     chunk = nextChunk;
   }
   await pendingMerge;
-  return { ...names, ...(await assembler.save(renderer.getRunPageCount())) };
+
+  const { entries, summaryPageCount } = renderer.getContents();
+  const runBookmarks = entries.map(({ workout, pageOffset }) => ({
+    title: getRunReportNames(workout, context.settings.unit).summary,
+    pageIndex: summaryPageCount + pageOffset,
+  }));
+  assembler.moveLastPagesToFront(summaryPageCount);
+  const pdf = await assembler.save([{ title: 'Summary', pageIndex: 0 }, ...runBookmarks]);
+  return { ...names, ...pdf };
 }

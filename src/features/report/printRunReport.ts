@@ -32,5 +32,5 @@ export async function printRunReport(
   const { title, ...names } = getRunReportNames(run.workout, context.settings.unit);
   const assembler = await createPdfAssembler(title);
   await assembler.appendChunk(bytes, pages.length);
-  return { ...names, ...(await assembler.save(0)) };
+  return { ...names, ...(await assembler.save()) };
 }

@@ -18,7 +18,8 @@ const Y_TICK_COUNT = 4;
 const HEADROOM = 1.1;
 const VALUE_GAP = 4;
 const LABEL_CHARACTER_WIDTH = 6.5;
-const MIN_DECIMAL_FREE_DISTANCE = 100;
+/** Larger values and narrower bars leave no room for a decimal. */
+const DECIMAL_LIMITS = { distance: 100, bucketCount: 31 };
 
 /** Returns no section when no run has a distance. */
 export function createDistanceChartSections(
@@ -28,7 +29,7 @@ export function createDistanceChartSections(
   const maxDistanceM = max(buckets, ({ distanceM }) => distanceM);
   if (!maxDistanceM) return [];
   const maxDistance = convertDistance(maxDistanceM, unit);
-  const decimalCount = maxDistance < MIN_DECIMAL_FREE_DISTANCE ? 1 : 0;
+  const decimalCount = maxDistance < DECIMAL_LIMITS.distance && buckets.length <= DECIMAL_LIMITS.bucketCount ? 1 : 0;
   const maxLabelWidth = LABEL_CHARACTER_WIDTH * (max(buckets, ({ label }) => label.length) ?? 1);
 
   const section = createBlockSection(CHART_HEIGHTS, (height) => {

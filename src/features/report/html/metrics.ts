@@ -32,7 +32,7 @@ export function createHeadlineSection(metrics: Metric[]): Section {
 }
 
 function renderTileGroup({ title, metrics }: TileGroup, height: number): Markup {
-  return html`<div style="flex-grow: ${metrics.length}">
+  return html`<div class="tile-group" style="flex-grow: ${metrics.length}">
     ${renderSectionTitle(title)}
     <div class="tiles" style="height: ${height - SECTION_TITLE_HEIGHT}px">
       ${metrics.map((metric) => html`<div class="tile">${renderMetric(metric)}</div>`)}

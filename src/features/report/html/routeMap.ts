@@ -14,7 +14,7 @@ import { html, type Markup } from './markup';
 import { CONTENT_WIDTH } from './pageGeometry';
 import { createBlockSection, type Section } from './section';
 
-const MAP_HEIGHTS = { min: 210, max: 480 };
+const MAX_MAP_HEIGHT = 480;
 const CAPTION_HEIGHT = 18;
 const ROUTE_PADDING = 18;
 
@@ -82,9 +82,9 @@ function renderLegend({ unit, areEndsHidden }: RouteMapInput): Markup {
 }
 
 /** The background is loaded while rendering, because pagination decides the map's height. */
-export function createRouteMapSection(input: RouteMapInput): Section {
+export function createRouteMapSection(input: RouteMapInput, minHeight: number): Section {
   const { route, loadBackground } = input;
-  return createBlockSection(MAP_HEIGHTS, async (height) => {
+  return createBlockSection({ min: minHeight, max: MAX_MAP_HEIGHT }, async (height) => {
     const size = { width: CONTENT_WIDTH, height: Math.floor(height) - CAPTION_HEIGHT };
     const { image, fallbackReason } = await loadBackground(route, size);
     const projectedRoute = image

@@ -32,6 +32,7 @@ export type RunPageOptions = Pick<ReportContext, 'settings' | 'locale'> & {
 };
 
 const CHART_HEIGHTS = { min: 120, max: 240 };
+const MIN_MAP_HEIGHTS = { fullWidth: 320, twoColumns: 210 };
 const MAX_SPLIT_COUNT_BESIDE_CHARTS = 32;
 const MIN_SPLIT_COUNT_FOR_TWO_TRACKS = 8;
 const MIN_REPORTED_PAUSE_SEC = 5;
@@ -62,49 +63,62 @@ export function createEffortMetric(effort: FastestEffort, unit: DistanceUnit): M
   };
 }
 
-/** Uses the two-column layout where that fits on one page, and full-width charts otherwise. */
-function createAnalysisSections(analysis: RunAnalysis, leadingSections: Section[]): Section[] {
-  const { unit, splits, stages, dynamics, fastestEfforts } = analysis;
+function createMapSections(run: ReportRun, options: RunPageOptions, minHeight: number): Section[] {
+  if (run.isRouteMissing) return [createNoticeSection(MISSING_ROUTE_NOTICE)];
+  const route = run.analysis?.route;
+  if (!route) return [];
+  const { settings, loadBackground } = options;
+  const { unit, hideRouteEndsOnReports: areEndsHidden } = settings;
+  return [createRouteMapSection({ route, unit, areEndsHidden, loadBackground }, minHeight)];
+}
+
+function createFullWidthSections(analysis: RunAnalysis): Section[] {
+  const { unit, splits } = analysis;
+  const chartSections = getRunCharts(analysis).map((chart) =>
+    createBlockSection(CHART_HEIGHTS, (height) =>
+      renderSeriesChart(chart, unit, { width: CONTENT_WIDTH, height }),
+    ),
+  );
+  if (splits.length === 0) return chartSections;
+  const trackCount = splits.length >= MIN_SPLIT_COUNT_FOR_TWO_TRACKS ? 2 : 1;
+  return [...chartSections, createTableSection(createSplitsTable(analysis), trackCount)];
+}
+
+/** Returns null for a run with too few charts or too many splits to set them side by side. */
+function createTwoColumnSection(analysis: RunAnalysis): Section | null {
+  const { unit, splits } = analysis;
   const charts = getRunCharts(analysis);
-  const splitsTable = createSplitsTable(analysis);
-  const surroundSections = (sections: Section[]) => [
-    ...leadingSections,
+  const canShareRow =
+    charts.length > 1 && splits.length > 0 && splits.length <= MAX_SPLIT_COUNT_BESIDE_CHARTS;
+  return canShareRow ? createSplitsBesideChartsSection(createSplitsTable(analysis), charts, unit) : null;
+}
+
+function createSections(run: ReportRun, options: RunPageOptions): Section[] {
+  const { workout, analysis } = run;
+  const { unit } = options.settings;
+  const headline = createHeadlineSection(getHeadlineMetrics(workout, unit));
+  if (!analysis) return [headline, createNoticeSection(UNREADABLE_NOTICE)];
+
+  const { stages, fastestEfforts, dynamics } = analysis;
+  const efforts = fastestEfforts.map((effort) => createEffortMetric(effort, unit));
+  const arrangeSections = (minMapHeight: number, splitsAndCharts: Section[]) => [
+    headline,
+    ...createMapSections(run, options, minMapHeight),
     ...(stages.length > 0 ? [createTableSection(createStagesTable(analysis))] : []),
-    ...sections,
+    ...splitsAndCharts,
     ...createTileSections([
-      {
-        title: 'Fastest efforts',
-        metrics: fastestEfforts.map((effort) => createEffortMetric(effort, unit)),
-      },
+      { title: 'Fastest efforts', metrics: efforts },
       { title: 'Running dynamics', metrics: getDynamicsMetrics(dynamics, unit) },
     ]),
   ];
+  const fitsOnePage = (sections: Section[]) => countPages(sections, PAGE_BODY_HEIGHTS) === 1;
 
-  if (charts.length > 1 && splits.length > 0 && splits.length <= MAX_SPLIT_COUNT_BESIDE_CHARTS) {
-    const sections = surroundSections([createSplitsBesideChartsSection(splitsTable, charts, unit)]);
-    if (countPages(sections, PAGE_BODY_HEIGHTS) === 1) return sections;
-  }
-  const trackCount = splits.length >= MIN_SPLIT_COUNT_FOR_TWO_TRACKS ? 2 : 1;
-  return surroundSections([
-    ...charts.map((chart) =>
-      createBlockSection(CHART_HEIGHTS, (height) =>
-        renderSeriesChart(chart, unit, { width: CONTENT_WIDTH, height }),
-      ),
-    ),
-    ...(splits.length > 0 ? [createTableSection(splitsTable, trackCount)] : []),
-  ]);
-}
-
-function createSections(run: ReportRun, { settings, loadBackground }: RunPageOptions): Section[] {
-  const { workout, analysis, isRouteMissing } = run;
-  const { unit, hideRouteEndsOnReports: areEndsHidden } = settings;
-  const sections = [createHeadlineSection(getHeadlineMetrics(workout, unit))];
-  if (!analysis) return [...sections, createNoticeSection(UNREADABLE_NOTICE)];
-
-  if (isRouteMissing) sections.push(createNoticeSection(MISSING_ROUTE_NOTICE));
-  const { route } = analysis;
-  if (route) sections.push(createRouteMapSection({ route, unit, areEndsHidden, loadBackground }));
-  return createAnalysisSections(analysis, sections);
+  // Two columns are used only where they bring the run onto a single page.
+  const fullWidth = arrangeSections(MIN_MAP_HEIGHTS.fullWidth, createFullWidthSections(analysis));
+  const twoColumnSection = fitsOnePage(fullWidth) ? null : createTwoColumnSection(analysis);
+  if (!twoColumnSection) return fullWidth;
+  const twoColumns = arrangeSections(MIN_MAP_HEIGHTS.twoColumns, [twoColumnSection]);
+  return fitsOnePage(twoColumns) ? twoColumns : fullWidth;
 }
 
 /** The page count does not depend on the result of `options.loadBackground`. */

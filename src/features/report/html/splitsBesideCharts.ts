@@ -13,6 +13,7 @@ import { renderRows, ROW_HEIGHTS, TABLE_HEADER_HEIGHT, type Table } from './tabl
 
 const MIN_CHART_HEIGHT = 112;
 const MAX_STRETCH = 1.3;
+const MAX_ROW_HEIGHT = 40;
 
 /** The row height of a table that has charts below it. */
 const SHARED_COLUMN_ROW_HEIGHT = 20;
@@ -46,7 +47,7 @@ export function createSplitsBesideChartsSection(
   return createBlockSection({ min: minHeight, max: minHeight * MAX_STRETCH }, (height) => {
     const fillingRowHeight = (height - TABLE_HEADER_HEIGHT) / table.rows.length;
     const rowHeight =
-      leftChartCount > 0 ? SHARED_COLUMN_ROW_HEIGHT : Math.min(fillingRowHeight, ROW_HEIGHTS.max);
+      leftChartCount > 0 ? SHARED_COLUMN_ROW_HEIGHT : Math.min(fillingRowHeight, MAX_ROW_HEIGHT);
     const heightBelowTable = height - getTableHeight(rowHeight) - SECTION_GAP;
     const rightChartCount = charts.length - leftChartCount;
     return html`<div class="columns">

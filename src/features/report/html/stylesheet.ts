@@ -37,7 +37,8 @@ const RULES = `
 @page { margin: 0; }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 10px/14px ${BODY}; color: ${text}; white-space: nowrap; }
+body { font: 10px/14px ${BODY}; color: ${text}; white-space: nowrap;
+  text-rendering: geometricPrecision; }
 svg { display: block; overflow: visible; }
 
 .page { position: relative; width: ${PAGE_SIZE.width}px; height: ${PAGE_SIZE.height}px;
@@ -71,6 +72,7 @@ h2 { font: 20px/22px ${HEADING}; }
 .metrics.sparse > * { width: 25%; }
 .numeral { font: 40px/42px ${HEADING}; }
 .unit { margin-left: 3px; font: 9.5px/10px ${STRONG}; color: ${textSecondary}; }
+.columns > .tile-group { min-width: 128px; }
 .tiles { display: flex; }
 .tile { flex: 1 1 0; min-width: 0; display: flex; flex-direction: column; justify-content: center;
   padding-left: 10px; border-radius: 8px; background: ${surface}; }
