@@ -5,13 +5,7 @@ import type { Rect, Size } from './geometry';
 import type { BlockStyle } from './settings';
 
 export type QuantityMetric =
-  | 'distance'
-  | 'pace'
-  | 'duration'
-  | 'calories'
-  | 'heartRate'
-  | 'elevationGain'
-  | 'cadence';
+  'distance' | 'pace' | 'duration' | 'calories' | 'heartRate' | 'elevationGain' | 'cadence';
 
 export type CardMetric =
   QuantityMetric | 'route' | 'date' | 'splits' | 'elevationProfile' | 'caption';
@@ -63,13 +57,15 @@ export type CardPhoto = Size & { fileName: string };
 export type ResolvedPhoto = CardPhoto & { uri: string };
 
 /** `fraction` is the bar's length, from 0 to 1. */
-export type SplitBar = { label: string; pace: string; fraction: number };
+export type CardSplit = { label: string; pace: string; fraction: number };
 
 /** A run's values, formatted for a card. A metric without a value is absent. */
 export type CardContent = Partial<Record<QuantityMetric, Quantity>> & {
-  date: Date;
+  date: string;
+  /** "2027-01-10", for file names. */
+  isoDate: string;
   route?: RouteShape;
-  splits?: SplitBar[];
+  splits?: CardSplit[];
   elevationProfile?: Series;
 };
 
@@ -84,11 +80,51 @@ export type CardScene = {
   caption: string;
 };
 
-/** The part of a layout that a template sets. */
-export type CardDesign = Pick<CardLayout, 'blocks' | 'dimming' | 'dimmingArea'>;
+/** Blocks side by side. */
+export type TemplateRow = {
+  /** In order of preference. The row takes `count` that have a value and are not shown yet. */
+  metrics: CardMetric[];
+  /** Defaults to 1. */
+  count?: number;
+  variant?: BlockVariant;
+  /** The largest scale. Defaults to 1. */
+  scale?: number;
+  /** Defaults to the group's `horizontal`. */
+  align?: BlockAlign;
+  /** Defaults to the template's `style`. */
+  style?: BlockStyle;
+  /** Widens the blocks until the row fills the group's width. */
+  isJustified?: boolean;
+  /** The least extra space on each side of a justified block, in card points at scale 1. */
+  inset?: number;
+};
 
-/** A runner's own template. Each `frame` is in card points, on a card of `size`. */
-export type CustomTemplate = Pick<CardLayout, 'dimming' | 'dimmingArea'> &
-  Pick<CardScene, 'size' | 'contentArea'> & {
-    slots: { block: CardBlock; frame: Rect }[];
-  };
+type GroupPlacement = {
+  horizontal: BlockAlign;
+  vertical: 'top' | 'middle' | 'bottom';
+  /** The largest width in card points. Defaults to that of the content area. */
+  width?: number;
+};
+
+/** Rows stacked at one anchor of the content area. `wide` overrides it on a landscape card. */
+export type TemplateGroup = GroupPlacement & {
+  rows: TemplateRow[];
+  gap?: number;
+  wide?: Partial<GroupPlacement>;
+};
+
+export type CardTemplate = Pick<CardLayout, 'dimming' | 'dimmingArea'> & {
+  id: string;
+  name: string;
+  style: BlockStyle;
+  groups: TemplateGroup[];
+};
+
+/** `frame` is in card points. */
+export type BlockSlot = { block: CardBlock; frame: Rect };
+
+/** A runner's own template: the visible blocks of a card that had this `contentArea`. */
+export type CustomTemplate = Pick<CardLayout, 'dimming' | 'dimmingArea'> & {
+  contentArea: Rect;
+  slots: BlockSlot[];
+};

@@ -1,0 +1,45 @@
+import { colord } from 'colord';
+import { StyleSheet, View } from 'react-native';
+
+import { drawBlock } from '@/src/features/card/blocks/drawBlock';
+import type { CardBlock, CardScene } from '@/src/types/card';
+
+import { CardShapes } from './CardShapes';
+import { CardText } from './CardText';
+
+type CardBlockViewProps = {
+  block: CardBlock;
+  scene: CardScene;
+  /** Layout points per card point. */
+  pointSize: number;
+};
+
+/** Draws a block at its measured size, with no transform. The parent positions it. */
+export function CardBlockView({ block, scene, pointSize }: CardBlockViewProps) {
+  const drawing = drawBlock(block, scene);
+  const { size, cornerRadius, shapes, lines } = drawing;
+  const scaledPointSize = pointSize * block.scale;
+
+  return (
+    <View
+      testID={`card-block-${block.metric}`}
+      style={[
+        styles.block,
+        { width: size.width * scaledPointSize, height: size.height * scaledPointSize },
+        cornerRadius !== null && {
+          borderRadius: cornerRadius * scaledPointSize,
+          backgroundColor: colord(block.bgColor).alpha(block.bgOpacity).toRgbString(),
+        },
+      ]}
+    >
+      {shapes.length > 0 && (
+        <CardShapes drawing={drawing} blockStyle={block} pointSize={scaledPointSize} />
+      )}
+      {lines.map((line, index) => (
+        <CardText key={index} line={line} color={block.textColor} pointSize={scaledPointSize} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ block: { overflow: 'hidden', pointerEvents: 'none' } });
