@@ -1,9 +1,9 @@
 /** Run `npx tsx dev/cli/generateFontWidths.ts` after a change of the card's fonts. */
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { range, rollups, sort } from 'd3-array';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../src/features/card/blocks/fontWidths.json');
 
@@ -21,7 +21,7 @@ const CODE_POINTS = [
 
 /** Maps each advance width, in hundredths of an em and rounded up, to its characters. */
 function readWidths(fontModule: string): Record<number, string> {
-  const font = openSync(require.resolve(fontModule)) as Font;
+  const font = create(readFileSync(require.resolve(fontModule))) as Font;
   const entries = rollups(
     CODE_POINTS.filter((codePoint) => font.hasGlyphForCodePoint(codePoint)),
     (codePoints) => String.fromCodePoint(...codePoints),
