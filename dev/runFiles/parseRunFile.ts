@@ -1,54 +1,81 @@
 import * as z from 'zod/mini';
 
+import { MAX_DISTANCE_M } from '@/src/features/analysis/distanceCurve';
+import { isIntervalWorkout } from '@/src/features/analysis/stages';
 import type { RunRecording } from '@/src/types/workout';
 
-const optionalNumber = z.nullable(z.number());
+const nullableNumber = z.nullable(z.number());
+const total = z.nullable(z.number().check(z.gte(0)));
+const dateTime = z.iso.datetime({ offset: true });
 
-const runFileSchema = z.object({
-  start: z.iso.datetime({ offset: true }),
-  end: z.iso.datetime({ offset: true }),
-  durationSec: z.number(),
-  distanceM: optionalNumber,
-  energyKcal: optionalNumber,
-  avgHeartRate: optionalNumber,
-  isIndoor: z.boolean(),
-  pauses: z.array(z.tuple([z.number(), z.number()])),
-  route: z.array(z.tuple([z.number(), z.number(), z.number(), optionalNumber, optionalNumber])),
-  heartRate: z.array(z.tuple([z.number(), z.number()])),
-  distance: z.array(z.tuple([z.number(), z.number()])),
-  stages: z.array(
-    z.tuple([
-      z.number(),
-      z.number(),
-      z.nullable(z.enum(['warmup', 'work', 'recovery', 'cooldown'])),
-    ]),
-  ),
-  dynamics: z.object({
-    avgStrideLengthM: optionalNumber,
-    avgVerticalOscillationCm: optionalNumber,
-    avgGroundContactMs: optionalNumber,
-    avgPowerW: optionalNumber,
-    avgCadenceSpm: optionalNumber,
-  }),
-});
+const runFileSchema = z
+  .object({
+    start: dateTime,
+    end: dateTime,
+    durationSec: z.number().check(z.gte(0)),
+    distanceM: z.nullable(z.number().check(z.gte(0), z.lte(MAX_DISTANCE_M))),
+    energyKcal: total,
+    avgHeartRate: total,
+    isIndoor: z.boolean(),
+    pauses: z.array(z.tuple([z.number(), nullableNumber])),
+    route: z.array(z.tuple([z.number(), z.number(), z.number(), nullableNumber, nullableNumber])),
+    heartRate: z.array(z.tuple([z.number(), z.number()])),
+    distance: z.array(z.tuple([z.number(), z.number()])),
+    stages: z.array(
+      z.tuple([
+        z.number(),
+        z.number(),
+        z.nullable(z.enum(['warmup', 'work', 'recovery', 'cooldown'])),
+      ]),
+    ),
+    dynamics: z.nullable(
+      z.object({
+        avgStrideLengthM: nullableNumber,
+        avgVerticalOscillationCm: nullableNumber,
+        avgGroundContactMs: nullableNumber,
+        avgPowerW: nullableNumber,
+        avgCadenceSpm: nullableNumber,
+      }),
+    ),
+  })
+  .check(
+    z.refine(({ start, end }) => !(Date.parse(end) < Date.parse(start)), {
+      path: ['end'],
+      error: 'Must not be before start',
+    }),
+  );
+
+/** Throws an error that names the first invalid field. */
+function validateRunFile(json: unknown) {
+  const result = runFileSchema.safeParse(json, { error: z.locales.en().localeError });
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues;
+  throw new Error(`${z.core.toDotPath(path) || 'top level'}: ${message}`);
+}
 
 /** Converts the JSON value of a run file. `start` moves the run to another time. */
 export function parseRunFile(json: unknown, id: string, start?: Date): RunRecording {
-  const file = runFileSchema.parse(json);
+  const file = validateRunFile(json);
   const startTimestamp = start?.getTime() ?? Date.parse(file.start);
   const toTimestamp = (offsetSec: number) => startTimestamp + offsetSec * 1000;
+  const endTimestamp = startTimestamp + Date.parse(file.end) - Date.parse(file.start);
+  const stages = file.stages.map(([from, to, kind]) => ({
+    start: toTimestamp(from),
+    end: toTimestamp(to),
+    kind,
+  }));
   return {
     workout: {
       id,
       start: new Date(startTimestamp),
-      end: new Date(startTimestamp + Date.parse(file.end) - Date.parse(file.start)),
+      end: new Date(endTimestamp),
       durationSec: file.durationSec,
       distanceM: file.distanceM,
       energyKcal: file.energyKcal,
       avgHeartRate: file.avgHeartRate,
       sourceName: 'Run file',
       hasRoute: file.route.length > 0,
-      hasIntervals: file.stages.length > 1,
+      hasIntervals: isIntervalWorkout(stages),
       isIndoor: file.isIndoor,
       elevationGainM: null,
     },
@@ -63,16 +90,15 @@ export function parseRunFile(json: unknown, id: string, start?: Date): RunRecord
       timestamp: toTimestamp(offsetSec),
       bpm,
     })),
-    pauses: file.pauses.map(([from, to]) => ({ start: toTimestamp(from), end: toTimestamp(to) })),
+    pauses: file.pauses.map(([from, to]) => ({
+      start: toTimestamp(from),
+      end: to === null ? endTimestamp : toTimestamp(to),
+    })),
     distanceSamples: file.distance.map(([offsetSec, cumulativeM]) => ({
       timestamp: toTimestamp(offsetSec),
       cumulativeM,
     })),
-    stages: file.stages.map(([from, to, kind]) => ({
-      start: toTimestamp(from),
-      end: toTimestamp(to),
-      kind,
-    })),
+    stages,
     dynamics: file.dynamics,
   };
 }

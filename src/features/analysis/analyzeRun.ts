@@ -4,57 +4,60 @@ import type { RunAnalysis } from '@/src/types/analysis';
 import type { DistanceUnit } from '@/src/types/settings';
 import type { RunRecording } from '@/src/types/workout';
 
+import { cleanAltitudes } from './altitudes';
 import { createDistanceCurve, getTotalDistanceM } from './distanceCurve';
 import { cleanDistanceSamples } from './distanceSamples';
-import { cleanAltitudes, smoothAltitudes, sumClimbsM } from './elevation';
+import { createElevationProfile, getElevationGainM, getElevationLossM } from './elevation';
 import { findFastestEfforts } from './fastestEfforts';
 import { cleanHeartRate, getMeanHeartRate } from './heartRate';
-import { createPaceCurve, resampleDistance } from './pace';
+import { createPaceCurve } from './pace';
 import { createMarkedRoute } from './routeShape';
-import { createDistanceSeries, createSeries } from './series';
+import { createRunTimeline } from './runTimeline';
+import { createPaceSeries, createSampleSeries } from './series';
 import { createSplits } from './splits';
 import { createStages } from './stages';
-import { createTimeline } from './timeline';
+import { cleanDynamics, cleanWorkout } from './storedValues';
 import { cleanRoute } from './track';
 import { measureTrack } from './trackDistance';
 
+/** Derives everything that the app shows for one run. See docs/calculations.md. */
 export function analyzeRun(recording: RunRecording, unit: DistanceUnit): RunAnalysis {
-  const { workout } = recording;
-  const { durationSec } = workout;
-  const range = { start: workout.start.getTime(), end: workout.end.getTime() };
-  const timeline = createTimeline(range, recording.pauses, durationSec);
+  const stored = cleanWorkout(recording.workout);
+  const timeline = createRunTimeline(recording);
+  const { durationSec } = timeline;
   const track = cleanRoute(recording.route, timeline);
-  const sources = {
+  const distanceSources = {
     samples: cleanDistanceSamples(recording.distanceSamples, timeline),
-    route: track.points.length > 1 ? measureTrack(track, durationSec) : null,
-    storedTotalM: workout.distanceM,
+    route: measureTrack(track, durationSec),
+    storedTotalM: stored.distanceM,
     durationSec,
   };
-  const distance = createDistanceCurve(sources);
+  const distance = createDistanceCurve(distanceSources);
   const heartRate = cleanHeartRate(recording.heartRate, timeline);
-  const altitudes = cleanAltitudes(track);
-  const altitude = altitudes.xs.length > 1 ? smoothAltitudes(altitudes) : null;
-  const route = sources.route && distance && createMarkedRoute(track, distance, unit);
+  const elevation = createElevationProfile(cleanAltitudes(track));
+  const elevationGainM = stored.elevationGainM ?? (elevation && getElevationGainM(elevation));
   const stages = createStages(recording.stages, { timeline, distance, heartRate });
-  const steps = distance && resampleDistance(distance);
+
   return {
     workout: {
-      ...workout,
-      distanceM: getTotalDistanceM(sources) || workout.distanceM,
-      avgHeartRate: workout.avgHeartRate ?? getMeanHeartRate(heartRate, 0, durationSec),
-      elevationGainM: workout.elevationGainM ?? (altitude && sumClimbsM(altitude.ys)),
+      ...stored,
+      durationSec,
+      distanceM: getTotalDistanceM(distanceSources) || stored.distanceM,
+      avgHeartRate: stored.avgHeartRate ?? getMeanHeartRate(heartRate, 0, durationSec),
+      elevationGainM,
       hasIntervals: stages.length > 0,
     },
     unit,
-    route,
-    splits: distance ? createSplits({ distance, heartRate, altitude }, unit) : [],
-    elevationLossM: altitude && sumClimbsM(altitude.ys.map((value) => -value)),
+    route: distance && createMarkedRoute(track, distance, unit),
+    splits: distance ? createSplits({ distance, heartRate, elevation }, unit) : [],
+    elevationLossM: elevation && getElevationLossM(elevation, elevationGainM ?? 0),
     maxHeartRate: max(heartRate.ys) ?? null,
-    paceSeries: steps && createSeries('distance', createPaceCurve(steps)),
-    heartRateSeries: createSeries('time', heartRate),
-    elevationSeries: altitude && distance && createDistanceSeries(altitude, distance),
+    paceSeries: distance && createPaceSeries(createPaceCurve(distance)),
+    // A distance axis would hide the rests of an interval workout.
+    heartRateSeries: createSampleSeries(heartRate, stages.length > 0 ? null : distance),
+    elevationSeries: elevation && createSampleSeries(elevation, distance),
     stages,
-    dynamics: recording.dynamics,
-    fastestEfforts: steps ? findFastestEfforts(steps) : [],
+    dynamics: cleanDynamics(recording.dynamics),
+    fastestEfforts: distance ? findFastestEfforts(distance) : [],
   };
 }

@@ -6,6 +6,9 @@ import { bisectLeft } from 'd3-array';
  */
 export type Curve = { xs: number[]; ys: number[] };
 
+const STEP_SEC = 5;
+const MAX_STEP_COUNT = 200_000;
+
 /** `index` is the lower bound of `x` in `xs`. */
 function interpolateAt({ xs, ys }: Curve, x: number, index: number): number {
   if (index === 0) return ys[0];
@@ -32,6 +35,29 @@ export function createInterpolator(curve: Curve): (x: number) => number {
 /** Swaps the axes of a non-decreasing curve. The inverse returns the first x that reaches a y. */
 export function invertCurve({ xs, ys }: Curve): Curve {
   return { xs: ys, ys: xs };
+}
+
+/** Returns `stepCount + 1` equally spaced values, which include `from` and `to` exactly. */
+export function divideRange(from: number, to: number, stepCount: number): number[] {
+  const step = (to - from) / stepCount;
+  const values = [from];
+  for (let index = 1; index < stepCount; index++) values.push(from + index * step);
+  values.push(to);
+  return values;
+}
+
+/** Divides the extent of a curve over time into equal steps of about five seconds. */
+export function createStepTimes({ xs }: Curve): number[] {
+  const stepCount = Math.min(Math.ceil((getLast(xs) - xs[0]) / STEP_SEC), MAX_STEP_COUNT);
+  return divideRange(xs[0], getLast(xs), stepCount);
+}
+
+/** Samples a curve over time at `createStepTimes`, which evens out jitter. */
+export function resampleCurve(curve: Curve): Curve {
+  const xs = createStepTimes(curve);
+  const ys = xs.map(createInterpolator(curve));
+  ys[ys.length - 1] = getLast(curve.ys);
+  return { xs, ys };
 }
 
 export function getLast<Item>(items: Item[]): Item {

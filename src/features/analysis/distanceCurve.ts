@@ -10,25 +10,39 @@ type DistanceSources = {
   durationSec: number;
 };
 
-/** Continues the samples to the end of the run: along the route, or else at their mean speed. */
+/** A longer distance is corrupt, and would give an unbounded number of splits. */
+export const MAX_DISTANCE_M = 10_000_000;
+const MIN_DISTANCE_M = 1;
+const MAX_EXTRAPOLATION_SEC = 60;
+/** After the last sample, the runner is at most this many times faster than on average. */
+const MAX_FINISH_SPEED_FACTOR = 2;
+
+/** Continues the samples to the end of the run: along the route, or briefly at their mean speed. */
 function estimateTotalM({ samples, route, durationSec }: DistanceSources): number {
   const lastSec = getLast(samples.xs) ?? 0;
   const lastM = getLast(samples.ys) ?? 0;
   if (route) return lastM + getLast(route.ys) - interpolate(route, lastSec);
-  return lastSec > 0 ? (lastM * durationSec) / lastSec : 0;
+  if (lastSec === 0) return 0;
+  return lastM + (lastM / lastSec) * Math.min(durationSec - lastSec, MAX_EXTRAPOLATION_SEC);
+}
+
+/** Not 1 when the total was corrected after the run, as on a treadmill. */
+function getSampleScale(sources: DistanceSources, totalM: number): number {
+  const { samples, durationSec } = sources;
+  if (samples.xs.length === 0) return 1;
+  const remainingM = totalM - getLast(samples.ys);
+  const remainingSec = durationSec - getLast(samples.xs);
+  const reachableM = MAX_FINISH_SPEED_FACTOR * (totalM / durationSec) * remainingSec;
+  const { tolerance } = MOVEMENT_LIMIT;
+  const leadsToTotal = remainingM >= -tolerance && remainingM <= reachableM + tolerance;
+  return leadsToTotal ? 1 : totalM / estimateTotalM(sources);
 }
 
 /** Returns the start, each sample and the total. */
 function createCalibrationPoints(sources: DistanceSources, totalM: number): Curve {
   const { samples, durationSec } = sources;
-  const remainingSec = durationSec - (getLast(samples.xs) ?? 0);
-  const remainingM = totalM - (getLast(samples.ys) ?? 0);
-  const canReachTotal =
-    remainingM >= 0 &&
-    remainingM <= MOVEMENT_LIMIT.tolerance + MOVEMENT_LIMIT.maxRate * remainingSec;
-  // Otherwise the total was corrected after the run, as on a treadmill, which affects every sample.
-  const scale = canReachTotal || samples.xs.length === 0 ? 1 : totalM / estimateTotalM(sources);
-  const ys = scale === 1 ? samples.ys : samples.ys.map((value) => Math.min(value * scale, totalM));
+  const scale = getSampleScale(sources, totalM);
+  const ys = samples.ys.map((distanceM) => Math.min(distanceM * scale, totalM));
   return { xs: [0].concat(samples.xs, durationSec), ys: [0].concat(ys, totalM) };
 }
 
@@ -72,7 +86,8 @@ export function getTotalDistanceM(sources: DistanceSources): number {
 export function createDistanceCurve(sources: DistanceSources): Curve | null {
   const { samples, route, durationSec } = sources;
   const totalM = getTotalDistanceM(sources);
-  if (totalM <= 0 || durationSec <= 0 || (!route && samples.xs.length < 2)) return null;
+  if (totalM < MIN_DISTANCE_M || totalM > MAX_DISTANCE_M || durationSec === 0) return null;
+  if (!route && samples.xs.length < 2) return null;
   const calibration = createCalibrationPoints(sources, totalM);
   return route ? distributeAlongRoute(calibration, route) : calibration;
 }

@@ -1,55 +1,104 @@
-import type { Curve } from './curve';
-import { removeOutliers, type ChangeLimit } from './outliers';
-import type { Track } from './track';
+import { bisectCenter, pairs, sum } from 'd3-array';
 
-const MIN_ALTITUDE_M = -500;
-const MAX_ALTITUDE_M = 9000;
-const ALTITUDE_LIMIT: ChangeLimit = { maxRate: 2, tolerance: 8 };
-const SMOOTHING_WINDOW_SEC = 20;
-const REVERSAL_THRESHOLD_M = 1;
+import { createStepTimes, getLast, interpolate, type Curve } from './curve';
 
-/** Returns metres by active second, without missing and outlying altitudes. */
-export function cleanAltitudes({ points, timesSec }: Track): Curve {
-  const xs: number[] = [];
-  const ys: number[] = [];
-  for (let index = 0; index < points.length; index++) {
-    const { altitudeM } = points[index];
-    if (altitudeM !== null && altitudeM >= MIN_ALTITUDE_M && altitudeM <= MAX_ALTITUDE_M) {
-      xs.push(timesSec[index]);
-      ys.push(altitudeM);
+/** Lightly smoothed metres by active second. */
+export type ElevationProfile = Curve & {
+  /** Heavily smoothed metres at the same times. */
+  trend: number[];
+  /** The times of the recorded altitudes. */
+  sampleTimesSec: number[];
+};
+
+/** Smoothing radii in five-second steps, for windows of 10 and 30 seconds. */
+const PROFILE_RADIUS = 1;
+const TREND_RADIUS = 3;
+const CLIMB_THRESHOLD_M = 1;
+/** The altitude is unknown at a time further than this from every recorded altitude. */
+const MAX_SAMPLE_OFFSET_SEC = 60;
+
+/** Returns the area under `curve` up to each of the ascending `timesSec`, which lie within it. */
+function integrate({ xs, ys }: Curve, timesSec: number[]): number[] {
+  let area = 0;
+  let index = 0;
+  return timesSec.map((timeSec) => {
+    for (; xs[index + 1] < timeSec; index++) {
+      area += ((xs[index + 1] - xs[index]) * (ys[index] + ys[index + 1])) / 2;
     }
-  }
-  return removeOutliers({ xs, ys }, ALTITUDE_LIMIT);
+    const elapsedSec = timeSec - xs[index];
+    if (elapsedSec === 0) return area;
+    const slope = (ys[index + 1] - ys[index]) / (xs[index + 1] - xs[index]);
+    return area + elapsedSec * (ys[index] + (slope * elapsedSec) / 2);
+  });
 }
 
-export function smoothAltitudes({ xs, ys }: Curve): Curve {
-  const smoothed: number[] = [];
-  let first = 0;
-  let end = 0;
-  let sum = 0;
-  for (let index = 0; index < xs.length; index++) {
-    while (xs[end] <= xs[index] + SMOOTHING_WINDOW_SEC / 2) sum += ys[end++];
-    while (xs[first] < xs[index] - SMOOTHING_WINDOW_SEC / 2) sum -= ys[first++];
-    smoothed.push(sum / (end - first));
+/** Returns the time-weighted moving average of the function whose integral is given. */
+function getMovingAverage(timesSec: number[], areas: number[], radius: number): number[] {
+  const lastIndex = areas.length - 1;
+  const averages: number[] = [];
+  for (let index = 0; index <= lastIndex; index++) {
+    const first = index > radius ? index - radius : 0;
+    const last = index < lastIndex - radius ? index + radius : lastIndex;
+    averages.push((areas[last] - areas[first]) / (timesSec[last] - timesSec[first]));
   }
-  return { xs, ys: smoothed };
+  return averages;
 }
 
-/** Sums the climbs from trough to peak. A climb ends when the altitude falls by the threshold. */
-export function sumClimbsM(altitudesM: number[]): number {
-  let gainM = 0;
-  let extremeM = altitudesM[0];
-  let isClimbing = false;
-  for (const altitudeM of altitudesM) {
-    const changeM = altitudeM - extremeM;
-    if (changeM > (isClimbing ? 0 : REVERSAL_THRESHOLD_M)) {
-      gainM += changeM;
-      extremeM = altitudeM;
-      isClimbing = true;
-    } else if (changeM < (isClimbing ? -REVERSAL_THRESHOLD_M : 0)) {
-      extremeM = altitudeM;
-      isClimbing = false;
+/** Returns null when the altitudes span less than a second. */
+export function createElevationProfile(altitudes: Curve): ElevationProfile | null {
+  if (altitudes.xs.length < 2 || getLast(altitudes.xs) - altitudes.xs[0] < 1) return null;
+  const xs = createStepTimes(altitudes);
+  const areas = integrate(altitudes, xs);
+  return {
+    xs,
+    ys: getMovingAverage(xs, areas, PROFILE_RADIUS),
+    trend: getMovingAverage(xs, areas, TREND_RADIUS),
+    sampleTimesSec: altitudes.xs,
+  };
+}
+
+/** Returns the indices of alternating troughs and peaks, starting with a trough. */
+function findTurningPoints(altitudesM: number[]): number[] {
+  const indices: number[] = [];
+  let extreme = 0;
+  let direction = -1;
+  for (let index = 1; index < altitudesM.length; index++) {
+    const progressM = direction * (altitudesM[index] - altitudesM[extreme]);
+    if (progressM < -CLIMB_THRESHOLD_M) {
+      indices.push(extreme);
+      direction = -direction;
+      extreme = index;
+    } else if (progressM > 0) {
+      extreme = index;
     }
   }
-  return gainM;
+  return [...indices, extreme];
+}
+
+/**
+ * Sums the climbs of more than 1 m. The trend locates them, because it is free of noise. The
+ * profile measures them, because the trend flattens their peaks.
+ */
+export function getElevationGainM({ ys, trend }: ElevationProfile): number {
+  const climbs = pairs(findTurningPoints(trend)).filter((_, index) => index % 2 === 0);
+  return sum(climbs, ([trough, peak]) => Math.max(0, ys[peak] - ys[trough]));
+}
+
+/** Gain minus loss equals the net change, also when the gain is the stored one. */
+export function getElevationLossM({ ys }: ElevationProfile, gainM: number): number {
+  return Math.max(0, gainM - (getLast(ys) - ys[0]));
+}
+
+/** Returns null when the altitude is unknown at either time. */
+export function getElevationChangeM(
+  profile: ElevationProfile,
+  fromSec: number,
+  toSec: number,
+): number | null {
+  const { sampleTimesSec } = profile;
+  const isKnown = (timeSec: number) =>
+    Math.abs(sampleTimesSec[bisectCenter(sampleTimesSec, timeSec)] - timeSec) <=
+    MAX_SAMPLE_OFFSET_SEC;
+  if (!isKnown(fromSec) || !isKnown(toSec)) return null;
+  return interpolate(profile, toSec) - interpolate(profile, fromSec);
 }

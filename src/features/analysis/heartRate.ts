@@ -3,7 +3,7 @@ import { bisectRight } from 'd3-array';
 import type { HeartRateSample } from '@/src/types/workout';
 
 import type { Curve } from './curve';
-import { removeOutliers, type ChangeLimit } from './outliers';
+import { findValueSpans, selectSpans, type ChangeLimit } from './outliers';
 import { selectActiveSamples, type Timeline } from './timeline';
 
 /** Beats per minute by active second. A sample holds until the next, for `maxHoldSec` at most. */
@@ -24,9 +24,14 @@ export function cleanHeartRate(heartRate: HeartRateSample[], timeline: Timeline)
     heartRate.filter(({ bpm }) => isPlausibleHeartRate(bpm)),
     timeline,
   );
-  const curve = removeOutliers({ xs: timesSec, ys: samples.map(({ bpm }) => bpm) }, BPM_LIMIT);
+  const bpms = samples.map(({ bpm }) => bpm);
+  const spans = findValueSpans(timesSec, bpms, BPM_LIMIT);
   const meanIntervalSec = timeline.durationSec / Math.max(1, samples.length);
-  return { ...curve, maxHoldSec: Math.max(MIN_HOLD_SEC, HOLD_INTERVAL_FACTOR * meanIntervalSec) };
+  return {
+    xs: selectSpans(timesSec, spans),
+    ys: selectSpans(bpms, spans),
+    maxHoldSec: Math.max(MIN_HOLD_SEC, HOLD_INTERVAL_FACTOR * meanIntervalSec),
+  };
 }
 
 /** Returns the time-weighted mean between two active times, or null if no sample covers them. */

@@ -1,95 +1,122 @@
-import { getLast, type Curve } from './curve';
+import { getLast } from './curve';
 
 /** A measurement can change by `tolerance` plus `maxRate` per second. */
 export type ChangeLimit = { maxRate: number; tolerance: number };
 
-/** Returns the size of the change between two samples, given by their indices. */
+/** Returns the change between two samples, given by index. A negative change is impossible. */
 type MeasureChange = (fromIndex: number, toIndex: number) => number;
 
 /** Consecutive samples from `first` to `last`, inclusive, with no impossible change. */
 type Span = { first: number; last: number };
 
-export type InlierSpan = Span & {
+type InlierSpan = Span & {
   /** The change from the previous span is impossible, but both are too long to be outliers. */
   isAfterJump: boolean;
 };
 
+/** The best sequence of spans that ends with `span`. */
+type Chain = { span: Span; score: number; previous: Chain | null };
+
 /** After a longer interval almost any value is possible, so the next sample is judged separately. */
 const MAX_SPAN_INTERVAL_SEC = 10;
+/** Costs, in samples, of a change at the limit: to the next sample, and across dropped samples. */
+const STEP_COST = 0.5;
+const SKIP_COST = 3;
 const MAX_JUMP_COST_SEC = 900;
 /** Bounds the search, which keeps it linear on a recording that is mostly noise. */
 const MAX_LOOKBACK_COUNT = 30;
 
+export function getMaxChange({ maxRate, tolerance }: ChangeLimit, intervalSec: number): number {
+  return tolerance + maxRate * intervalSec;
+}
+
+/** Either sample of a suspect change can be the outlier, so each becomes a span of its own. */
 function splitIntoSpans(
   timesSec: number[],
   measureChange: MeasureChange,
-  { maxRate, tolerance }: ChangeLimit,
+  limit: ChangeLimit,
 ): Span[] {
+  const { maxRate, tolerance } = limit;
   const spans: Span[] = [];
   let first = 0;
   for (let index = 1; index < timesSec.length; index++) {
     const intervalSec = timesSec[index] - timesSec[index - 1];
-    if (
-      intervalSec > MAX_SPAN_INTERVAL_SEC ||
-      measureChange(index - 1, index) > tolerance + maxRate * intervalSec
-    ) {
-      spans.push({ first, last: index - 1 });
-      first = index;
-    }
+    const change = measureChange(index - 1, index);
+    const isPossible = change >= 0 && change <= tolerance + maxRate * intervalSec;
+    if (isPossible && intervalSec <= MAX_SPAN_INTERVAL_SEC) continue;
+    if (first < index - 1) spans.push({ first, last: index - 2 });
+    if (first < index) spans.push({ first: index - 1, last: index - 1 });
+    spans.push({ first: index, last: index });
+    first = index + 1;
   }
-  spans.push({ first, last: timesSec.length - 1 });
+  if (first < timesSec.length) spans.push({ first, last: timesSec.length - 1 });
   return spans;
 }
 
+/** Maximises the number of samples minus the cost of the links, by dynamic programming. */
+function findBestChain(spans: Span[], getLinkCost: (from: Span, to: Span) => number): Chain | null {
+  const chains: Chain[] = [];
+  let best: Chain | null = null;
+  for (const span of spans) {
+    const sampleCount = span.last - span.first + 1;
+    const chain: Chain = { span, score: sampleCount, previous: null };
+    const candidates = best ? [best, ...chains.slice(-MAX_LOOKBACK_COUNT).reverse()] : [];
+    for (const candidate of candidates) {
+      if (candidate.score + sampleCount <= chain.score) continue;
+      const score = candidate.score + sampleCount - getLinkCost(candidate.span, span);
+      if (score <= chain.score) continue;
+      chain.score = score;
+      chain.previous = candidate;
+    }
+    chains.push(chain);
+    if (!best || chain.score > best.score) best = chain;
+  }
+  return best;
+}
+
 /**
- * Finds the chain of spans with the highest score, by dynamic programming. Each sample scores 1,
- * and an impossible jump costs one second of samples per unit of its size. No sample is assumed to
- * be correct, so a burst of outliers is dropped at the start as well as anywhere else.
+ * Returns the spans that form the longest plausible sequence. An impossible jump costs one second
+ * of samples per unit of its size, so a lasting shift is kept and a burst is dropped. No sample is
+ * assumed to be correct, not even the first.
  */
 export function findInlierSpans(
   timesSec: number[],
   measureChange: MeasureChange,
   limit: ChangeLimit,
 ): InlierSpan[] {
-  if (timesSec.length === 0) return [];
-  const spans = splitIntoSpans(timesSec, measureChange, limit);
   const samplesPerSec = timesSec.length / Math.max(1, getLast(timesSec) - timesSec[0]);
 
+  /** Above 1 for an impossible change. */
   function getLimitRatio(from: Span, to: Span): number {
-    const intervalSec = timesSec[to.first] - timesSec[from.last];
-    return measureChange(from.last, to.first) / (limit.tolerance + limit.maxRate * intervalSec);
+    const change = measureChange(from.last, to.first);
+    const maxChange = getMaxChange(limit, timesSec[to.first] - timesSec[from.last]);
+    return change < 0 ? Infinity : change / maxChange;
   }
 
   function getLinkCost(from: Span, to: Span): number {
     const ratio = getLimitRatio(from, to);
-    // A possible change costs less than one sample: it only breaks ties, for the smoother chain.
-    if (ratio <= 1) return (ratio * ratio) / 2;
-    return 1 + Math.min(measureChange(from.last, to.first), MAX_JUMP_COST_SEC) * samplesPerSec;
-  }
-
-  type Chain = { span: Span; score: number; previous: Chain | null };
-  const chains: Chain[] = [];
-  let best: Chain | null = null;
-  for (const span of spans) {
-    let previous: Chain | null = null;
-    let previousScore = 0;
-    const candidates: Chain[] = best ? [best, ...chains.slice(-MAX_LOOKBACK_COUNT)] : [];
-    for (const candidate of candidates) {
-      if (candidate.score <= previousScore) continue;
-      const score = candidate.score - getLinkCost(candidate.span, span);
-      if (score > previousScore) [previous, previousScore] = [candidate, score];
-    }
-    const chain: Chain = { span, previous, score: previousScore + span.last - span.first + 1 };
-    chains.push(chain);
-    if (!best || chain.score > best.score) best = chain;
+    if (ratio <= 1) return ratio * ratio * (to.first === from.last + 1 ? STEP_COST : SKIP_COST);
+    const jumpSize = Math.abs(measureChange(from.last, to.first));
+    return SKIP_COST + Math.min(jumpSize, MAX_JUMP_COST_SEC) * samplesPerSec;
   }
 
   const inliers: InlierSpan[] = [];
-  for (let chain = best; chain; chain = chain.previous) {
+  const spans = splitIntoSpans(timesSec, measureChange, limit);
+  for (let chain = findBestChain(spans, getLinkCost); chain; chain = chain.previous) {
     const { span, previous } = chain;
     inliers.push({ ...span, isAfterJump: !!previous && getLimitRatio(previous.span, span) > 1 });
   }
   return inliers.reverse();
+}
+
+/** `findInlierSpans` for a value that can rise and fall. */
+export function findValueSpans(
+  timesSec: number[],
+  values: number[],
+  limit: ChangeLimit,
+): InlierSpan[] {
+  const { abs } = Math;
+  return findInlierSpans(timesSec, (from, to) => abs(values[to] - values[from]), limit);
 }
 
 /** Concatenates the `items` that `spans` cover. */
@@ -100,10 +127,4 @@ export function selectSpans<Item>(items: Item[], spans: Span[]): Item[] {
     for (let index = first; index <= last; index++) selected.push(items[index]);
   }
   return selected;
-}
-
-/** Drops the outliers of a measurement over time. */
-export function removeOutliers({ xs, ys }: Curve, limit: ChangeLimit): Curve {
-  const spans = findInlierSpans(xs, (from, to) => Math.abs(ys[to] - ys[from]), limit);
-  return { xs: selectSpans(xs, spans), ys: selectSpans(ys, spans) };
 }

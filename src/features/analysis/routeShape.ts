@@ -43,6 +43,7 @@ function createMarkers(segments: RouteVertex[][], unit: DistanceUnit): RouteShap
 }
 
 function createSegments(track: Track, distance: Curve): RouteVertex[][] {
+  if (track.points.length < 2) return [];
   const segments = simplifyTrack(track, createInterpolator(distance), getLast(distance.ys));
   const hasExtent = pairs(segments.flat()).some(
     ([from, to]) => from.lat !== to.lat || from.lon !== to.lon,
@@ -50,7 +51,7 @@ function createSegments(track: Track, distance: Curve): RouteVertex[][] {
   return hasExtent ? segments : [];
 }
 
-/** `distance` is metres by active second. `track` must have a point. */
+/** `distance` is metres by active second. */
 export function createMarkedRoute(
   track: Track,
   distance: Curve,
@@ -71,8 +72,8 @@ export function createRouteShape(workout: Workout, points: RoutePoint[]): RouteS
     [],
   );
   const track = cleanRoute(sampled, timeline);
-  if (track.points.length < 2) return null;
-  const segments = createSegments(track, measureTrack(track, timeline.durationSec));
+  const distance = measureTrack(track, timeline.durationSec);
+  const segments = distance ? createSegments(track, distance) : [];
   return segments.length > 0 ? { segments, markers: [] } : null;
 }
 

@@ -1,6 +1,6 @@
 import type { Series, SeriesPoint } from '@/src/types/analysis';
 
-import { createInterpolator, type Curve } from './curve';
+import { getLast, interpolate, type Curve } from './curve';
 
 export const MAX_SERIES_POINT_COUNT = 300;
 
@@ -26,18 +26,22 @@ function downsample({ xs, ys }: Curve): SeriesPoint[] {
   return selectExtremeIndices(ys).map((index) => ({ x: xs[index], y: ys[index] }));
 }
 
+/** Returns null when the points have no extent along x. */
 function toSeries(axis: Series['axis'], points: SeriesPoint[]): Series | null {
-  return points.length > 1 && points[0].x < points[points.length - 1].x ? { axis, points } : null;
+  return points.length > 1 && points[0].x < getLast(points).x ? { axis, points } : null;
 }
 
-/** Returns null when the curve has no extent along x. */
-export function createSeries(axis: Series['axis'], curve: Curve): Series | null {
-  return toSeries(axis, downsample(curve));
+/** Charts the result of `createPaceCurve`. */
+export function createPaceSeries(curve: Curve): Series | null {
+  return toSeries('distance', downsample(curve));
 }
 
-/** Plots a curve over active time against the distance covered at each time. */
-export function createDistanceSeries(curve: Curve, distance: Curve): Series | null {
-  const getDistanceM = createInterpolator(distance);
-  const points = downsample(curve).map(({ x, y }) => ({ x: getDistanceM(x), y }));
-  return toSeries('distance', points);
+/** Charts a curve over active time: against `distance` if there is one, or else against time. */
+export function createSampleSeries(curve: Curve, distance: Curve | null): Series | null {
+  const points = downsample(curve);
+  if (!distance) return toSeries('time', points);
+  return toSeries(
+    'distance',
+    points.map(({ x, y }) => ({ x: interpolate(distance, x), y })),
+  );
 }

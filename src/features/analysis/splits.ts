@@ -5,26 +5,21 @@ import type { DistanceUnit } from '@/src/types/settings';
 import { getPaceSecPerKm, METERS_PER_UNIT } from '@/src/utils/units';
 
 import { getLast, interpolate, invertCurve, type Curve } from './curve';
+import { getElevationChangeM, type ElevationProfile } from './elevation';
 import { getMeanHeartRate, type HeartRateCurve } from './heartRate';
 
-type SplitSources = { distance: Curve; heartRate: HeartRateCurve; altitude: Curve | null };
+type SplitSources = {
+  distance: Curve;
+  heartRate: HeartRateCurve;
+  elevation: ElevationProfile | null;
+};
 
 /** A shorter remainder joins the last whole split. */
 const MIN_PARTIAL_SPLIT_M = 10;
-/** How far before the first or after the last altitude that altitude still applies. */
-const MAX_ALTITUDE_HOLD_SEC = 60;
-
-function getElevationChangeM(altitude: Curve | null, fromSec: number, toSec: number) {
-  const isCovered =
-    altitude &&
-    fromSec >= altitude.xs[0] - MAX_ALTITUDE_HOLD_SEC &&
-    toSec <= getLast(altitude.xs) + MAX_ALTITUDE_HOLD_SEC;
-  return isCovered ? interpolate(altitude, toSec) - interpolate(altitude, fromSec) : null;
-}
 
 /** The splits add up to the last point of `distance`. */
 export function createSplits(
-  { distance, heartRate, altitude }: SplitSources,
+  { distance, heartRate, elevation }: SplitSources,
   unit: DistanceUnit,
 ): Split[] {
   const totalM = getLast(distance.ys);
@@ -43,7 +38,7 @@ export function createSplits(
       durationSec,
       paceSecPerKm: getPaceSecPerKm(durationSec, distanceM) ?? 0,
       avgHeartRate: getMeanHeartRate(heartRate, from.timeSec, to.timeSec),
-      elevDeltaM: getElevationChangeM(altitude, from.timeSec, to.timeSec),
+      elevDeltaM: elevation && getElevationChangeM(elevation, from.timeSec, to.timeSec),
     };
   });
 }

@@ -16,6 +16,8 @@ type StageSources = { timeline: Timeline; distance: Curve | null; heartRate: Hea
 /** Stage boundaries within this time of each other coincide. */
 const BOUNDARY_TOLERANCE_MS = 2000;
 const LAP_DISTANCE_TOLERANCE = 0.03;
+/** A slower stage is a standing rest, which has no pace. */
+const MIN_PACE_SPEED_MPS = 0.5;
 
 /** Sorts by start, and drops empty and repeated stages. */
 function sortStages<Stage extends RecordedStage>(stages: Stage[]): Stage[] {
@@ -83,7 +85,10 @@ export function createStages(recorded: RecordedStage[], sources: StageSources): 
     start: new Date(start),
     durationSec,
     distanceM,
-    paceSecPerKm: getPaceSecPerKm(durationSec, distanceM),
+    paceSecPerKm:
+      (distanceM ?? 0) / durationSec < MIN_PACE_SPEED_MPS
+        ? null
+        : getPaceSecPerKm(durationSec, distanceM),
     avgHeartRate,
   }));
 }

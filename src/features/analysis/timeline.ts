@@ -19,7 +19,7 @@ export type Timeline = TimeRange & {
 
 type Sample = { timestamp: Timestamp };
 
-const timestampBisector = bisector((sample: Sample) => sample.timestamp);
+export const timestampBisector = bisector((sample: Sample) => sample.timestamp);
 
 export function sumDurationsSec(ranges: TimeRange[]): number {
   return ranges.reduce((total, { start, end }) => total + (end - start) / 1000, 0);
@@ -54,7 +54,7 @@ export function createTimeline(
   const periods = parts.map(({ start, end }) => {
     const offsetSec = getLast(clock.ys);
     clock.xs.push(start, end);
-    clock.ys.push(offsetSec, offsetSec + (end - start) * scale);
+    clock.ys.push(offsetSec, Math.min(offsetSec + (end - start) * scale, totalSec));
     return { start, end, offsetSec };
   });
   return { start: range.start, end: range.end, periods, durationSec: totalSec, scale, clock };
@@ -82,20 +82,20 @@ export function sortSamples<Item extends Sample>(samples: Item[]): Item[] {
 /** Returns the samples outside pauses, in order, each with its active time in `timesSec`. */
 export function selectActiveSamples<Item extends Sample>(
   unsorted: Item[],
-  { periods, scale }: Timeline,
-): { samples: Item[]; timesSec: number[]; periodStartIndices: number[] } {
+  { periods, scale, durationSec }: Timeline,
+): { samples: Item[]; timesSec: number[] } {
   const sorted = sortSamples(unsorted);
   const samples: Item[] = [];
   const timesSec: number[] = [];
-  const periodStartIndices: number[] = [];
   for (const { start, end, offsetSec } of periods) {
-    periodStartIndices.push(samples.length);
     const endIndex = timestampBisector.right(sorted, end);
     for (let index = timestampBisector.left(sorted, start); index < endIndex; index++) {
       const sample = sorted[index];
       samples.push(sample);
-      timesSec.push(offsetSec + (sample.timestamp - start) * scale);
+      const timeSec = offsetSec + (sample.timestamp - start) * scale;
+      // Rounding must not carry the last sample past the end.
+      timesSec.push(timeSec < durationSec ? timeSec : durationSec);
     }
   }
-  return { samples, timesSec, periodStartIndices };
+  return { samples, timesSec };
 }

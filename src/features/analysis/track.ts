@@ -1,10 +1,8 @@
-import { bisectLeft } from 'd3-array';
-
 import type { RoutePoint } from '@/src/types/workout';
 
 import { getDistanceM } from './geodesy';
-import { findInlierSpans, selectSpans, type ChangeLimit } from './outliers';
-import { selectActiveSamples, type Timeline } from './timeline';
+import { findInlierSpans, getMaxChange, selectSpans, type ChangeLimit } from './outliers';
+import { selectActiveSamples, sortSamples, timestampBisector, type Timeline } from './timeline';
 
 /** A cleaned route at full resolution. */
 export type Track = {
@@ -22,12 +20,35 @@ const NULL_ISLAND_RADIUS_DEGREES = 0.01;
 
 function isValidPosition({ lat, lon }: RoutePoint): boolean {
   const isInRange = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
-  return isInRange && lat * lat + lon * lon > NULL_ISLAND_RADIUS_DEGREES ** 2;
+  return (
+    isInRange && lat * lat + lon * lon > NULL_ISLAND_RADIUS_DEGREES * NULL_ISLAND_RADIUS_DEGREES
+  );
+}
+
+/** A receiver without a signal can repeat its last position, and then jump to the true one. */
+function removeStaleFixes(points: RoutePoint[]): RoutePoint[] {
+  const kept = points.slice(0, 1);
+  let repeatCount = 0;
+  for (let index = 1; index < points.length; index++) {
+    const previous = points[index - 1];
+    const point = points[index];
+    if (point.lat === previous.lat && point.lon === previous.lon) {
+      repeatCount++;
+    } else if (repeatCount > 0) {
+      const intervalSec = (point.timestamp - previous.timestamp) / 1000;
+      const isJump = getDistanceM(previous, point) > getMaxChange(MOVEMENT_LIMIT, intervalSec);
+      if (isJump) kept.length -= repeatCount;
+      repeatCount = 0;
+    }
+    kept.push(point);
+  }
+  return kept;
 }
 
 /** Sorts `route` and drops repeated, invalid, paused, out-of-range and outlying points. */
 export function cleanRoute(route: RoutePoint[], timeline: Timeline): Track {
-  const { samples, timesSec } = selectActiveSamples(route.filter(isValidPosition), timeline);
+  const fixes = removeStaleFixes(sortSamples(route.filter(isValidPosition)));
+  const { samples, timesSec } = selectActiveSamples(fixes, timeline);
   // Wall-clock time, because a runner can move during a pause.
   const spans = findInlierSpans(
     samples.map(({ timestamp }) => timestamp / 1000),
@@ -36,13 +57,13 @@ export function cleanRoute(route: RoutePoint[], timeline: Timeline): Track {
   );
   const points = selectSpans(samples, spans);
 
-  const timestamps = points.map(({ timestamp }) => timestamp);
   const breakTimestamps = [
     ...timeline.periods.map(({ start }) => start),
     ...route.filter((point) => point.isSegmentStart).map(({ timestamp }) => timestamp),
     ...spans.filter((span) => span.isAfterJump).map(({ first }) => samples[first].timestamp),
   ];
-  const breakIndices = [...new Set(breakTimestamps.map((time) => bisectLeft(timestamps, time)))]
+  const indices = breakTimestamps.map((timestamp) => timestampBisector.left(points, timestamp));
+  const breakIndices = [...new Set(indices)]
     .filter((index) => index > 0 && index < points.length)
     .sort((first, second) => first - second);
   return { points, timesSec: selectSpans(timesSec, spans), breakIndices };
