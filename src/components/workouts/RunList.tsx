@@ -5,6 +5,8 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
+import { useDraftMaintenance } from '@/src/hooks/editor/useDraftMaintenance';
+import { useCardLauncher } from '@/src/hooks/useCardLauncher';
 import type { SwipeStartHandler } from '@/src/hooks/useExclusiveSwipe';
 import type { RootNavigation } from '@/src/types/navigation';
 import type { Workout } from '@/src/types/workout';
@@ -25,7 +27,8 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 
 export function RunList({ runs, header, placeholder, onRefresh, onSwipeStart }: RunListProps) {
   const navigation = useNavigation<RootNavigation>();
-  const launchCard = (workoutId: string) => navigation.navigate('CardEditor', { workoutId });
+  const launchCard = useCardLauncher();
+  useDraftMaintenance();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
 

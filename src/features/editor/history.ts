@@ -8,9 +8,12 @@ export type History<State> = {
 
 export const MAX_UNDO_STEPS = 100;
 
-/** States are JSON data whose keys keep their order. */
+const roundNumber = (_key: string, value: unknown) =>
+  typeof value === 'number' ? Math.round(value * 1e6) : value;
+
+/** Ignores rounding errors. States are JSON data whose keys keep their order. */
 export function areStatesEqual<State>(first: State, second: State): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return JSON.stringify(first, roundNumber) === JSON.stringify(second, roundNumber);
 }
 
 export function createHistory<State>(present: State): History<State> {

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useCardEditor, type CardEditorSource } from '@/src/hooks/editor/useCardEditor';
+import { useDraftSync } from '@/src/hooks/editor/useDraftSync';
+import { useLeaveConfirmation } from '@/src/hooks/editor/useLeaveConfirmation';
+import { useCardExport } from '@/src/hooks/useCardExport';
+import type { EditorPanel } from '@/src/types/editor';
+import type { RootNavigation } from '@/src/types/navigation';
+
+import { AlignPanel } from './AlignPanel';
+import { BlocksPanel } from './BlocksPanel';
+import { CaptionField } from './CaptionField';
+import { EditorDock } from './EditorDock';
+import { EditorHeader } from './EditorHeader';
+import { EditorStage } from './EditorStage';
+import { EditorToolbar } from './EditorToolbar';
+import { LayoutPanel } from './LayoutPanel';
+import { PhotoPanel } from './PhotoPanel';
+import { StickerSheet } from './StickerSheet';
+import { StylePanel } from './StylePanel';
+
+/** In a shorter window the editor opens without a panel, which would shrink the card. */
+const MIN_HEIGHT_FOR_INITIAL_PANEL = 700;
+
+export function CardEditor(source: CardEditorSource) {
+  const { workoutId } = source.params;
+  const navigation = useNavigation<RootNavigation>();
+  const hasRoomForPanel = useWindowDimensions().height >= MIN_HEIGHT_FOR_INITIAL_PANEL;
+  const [openPanel, setOpenPanel] = useState<EditorPanel | null>(hasRoomForPanel ? 'layout' : null);
+  const [isEditingCaption, setIsEditingCaption] = useState(false);
+  const [isStickerOpen, setIsStickerOpen] = useState(false);
+
+  const editor = useCardEditor(source);
+  const { exportCard, isExporting, exportView } = useCardExport();
+  // Typed text is stored at once; a slider's value is stored when the drag ends.
+  const draftSync = useDraftSync(
+    source.params,
+    editor.state,
+    editor.isPreviewing && !isEditingCaption,
+  );
+  useLeaveConfirmation(draftSync);
+
+  const exportPhoto = async (action: 'save' | 'share') => {
+    Keyboard.dismiss();
+    const isExported = await exportCard(editor.card, 'photo', action);
+    // The share sheet does not report whether it was cancelled, so only Save counts as saved.
+    if (isExported && action === 'save') draftSync.markSaved();
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.editor}>
+      <EditorHeader
+        editor={editor}
+        isExporting={isExporting}
+        onShowDetails={() => navigation.navigate('WorkoutDetail', { workoutId })}
+        onShare={() => exportPhoto('share')}
+        onSave={() => exportPhoto('save')}
+      />
+      <EditorStage
+        editor={editor}
+        isFraming={openPanel === 'photo'}
+        onOpenStyle={() => setOpenPanel('style')}
+      />
+      {isEditingCaption ? (
+        <EditorDock isAboveKeyboard>
+          <CaptionField editor={editor} onClose={() => setIsEditingCaption(false)} />
+        </EditorDock>
+      ) : (
+        <EditorDock>
+          {openPanel === 'layout' && (
+            <LayoutPanel editor={editor} onOpenSticker={() => setIsStickerOpen(true)} />
+          )}
+          {openPanel === 'align' && <AlignPanel editor={editor} />}
+          {openPanel === 'style' && <StylePanel editor={editor} />}
+          {openPanel === 'blocks' && (
+            <BlocksPanel editor={editor} onEditCaption={() => setIsEditingCaption(true)} />
+          )}
+          {openPanel === 'photo' && <PhotoPanel editor={editor} workoutId={workoutId} />}
+          <EditorToolbar openPanel={openPanel} onChange={setOpenPanel} />
+        </EditorDock>
+      )}
+      {isStickerOpen && (
+        <StickerSheet
+          blocks={editor.visibleBlocks}
+          scene={editor.scene}
+          onDismiss={() => setIsStickerOpen(false)}
+          onExport={(action) => {
+            setIsStickerOpen(false);
+            void exportCard(editor.card, 'sticker', action);
+          }}
+        />
+      )}
+      {exportView}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ editor: { flex: 1 } });
