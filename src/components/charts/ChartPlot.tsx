@@ -41,7 +41,13 @@ export function ChartPlot({ geometry, size, color }: ChartPlotProps) {
             </LinearGradient>
           </Defs>
           {geometry.yTicks.map(({ position }) => (
-            <Line key={position} x2={size.width} y1={position} y2={position} stroke={colors.border} />
+            <Line
+              key={position}
+              x2={size.width}
+              y1={position}
+              y2={position}
+              stroke={colors.border}
+            />
           ))}
           <Path d={geometry.areaPath} fill={`url(#${gradientId})`} />
           <Path
@@ -71,7 +77,12 @@ export function ChartPlot({ geometry, size, color }: ChartPlotProps) {
 
 const styles = StyleSheet.create({
   canvas: { marginVertical: -STROKE_WIDTH },
-  label: { position: 'absolute', width: LABEL_WIDTH, height: LABEL_HEIGHT, justifyContent: 'center' },
+  label: {
+    position: 'absolute',
+    width: LABEL_WIDTH,
+    height: LABEL_HEIGHT,
+    justifyContent: 'center',
+  },
   labelText: { fontSize: 11, lineHeight: 15 },
   yLabel: { left: -LABEL_WIDTH - spacing.sm, alignItems: 'flex-end' },
   xLabel: { bottom: -LABEL_HEIGHT - spacing.xs },

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { AppText } from '@/src/components/ui/AppText';
 
-export const ROUTE_MARKER_SIZE = 24;
+export const ROUTE_MARKER_SIZE = 48;
 
 /** `label` is a route end, or a distance in whole kilometres or miles. */
 type RouteMarkerProps = { label: 'start' | 'finish' | number };
 
-/** The start is smaller than the finish, so that both show where a loop closes. */
+/** Centred on its position. The finish stands above it, so the start shows where a loop closes. */
 export function RouteMarker({ label }: RouteMarkerProps) {
   return (
     // Android draws a map marker from its native view, which must not be flattened away.
@@ -16,8 +16,11 @@ export function RouteMarker({ label }: RouteMarkerProps) {
       {label === 'start' && <View style={styles.start} />}
       {label === 'finish' && (
         <View style={styles.finish}>
-          <View style={styles.darkSquare} />
-          <View style={[styles.darkSquare, styles.bottomRight]} />
+          <View style={styles.chequer}>
+            <View style={styles.darkSquare} />
+            <View style={[styles.darkSquare, styles.bottomRight]} />
+          </View>
+          <View style={styles.stem} />
         </View>
       )}
       {typeof label === 'number' && (
@@ -46,16 +49,18 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.text,
   },
-  finish: {
-    width: 20,
-    height: 20,
+  finish: { alignItems: 'center', marginBottom: ROUTE_MARKER_SIZE / 2 },
+  stem: { width: 2, height: 8, backgroundColor: colors.text },
+  chequer: {
+    width: 16,
+    height: 16,
     overflow: 'hidden',
-    borderRadius: 10,
+    borderRadius: 4,
     borderWidth: 2,
     borderColor: colors.text,
     backgroundColor: colors.text,
   },
-  darkSquare: { width: 8, height: 8, backgroundColor: colors.background },
+  darkSquare: { width: 6, height: 6, backgroundColor: colors.background },
   bottomRight: { alignSelf: 'flex-end' },
   distance: {
     minWidth: 17,

@@ -10,11 +10,7 @@ export function ChartReadout({ readout, color }: { readout: Readout; color: stri
   return (
     <View testID="chart-readout" style={styles.row}>
       <QuantityText quantity={readout.quantity} variant="heading" color={color} />
-      <AppText
-        variant="caption"
-        color={colors.text}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
+      <AppText variant="caption" color={colors.text} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         at {readout.progress}
       </AppText>
     </View>

@@ -41,5 +41,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   summary: { flexShrink: 1 },
-  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'center', backgroundColor: colors.surface },
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
 });

@@ -44,7 +44,10 @@ export function FigureRow({ cells, layout, color, bar }: FigureRowProps) {
           <View style={styles.track}>
             {bar && (
               <View
-                style={[styles.bar, { width: `${100 * bar.fraction}%`, backgroundColor: bar.color }]}
+                style={[
+                  styles.bar,
+                  { width: `${100 * bar.fraction}%`, backgroundColor: bar.color },
+                ]}
               />
             )}
           </View>

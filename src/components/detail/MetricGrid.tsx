@@ -11,13 +11,20 @@ const MIN_COLUMN_WIDTH = 100;
 /** Equal columns. A metric that is wider than its column, as with large text, pushes the others on. */
 export function MetricGrid({ metrics }: { metrics: RunMetric[] }) {
   const width = useSectionWidth();
-  const columnCount = Math.min(3, Math.floor(width / MIN_COLUMN_WIDTH));
+  // Four metrics form a square, which leaves none alone in the last row.
+  const maxColumnCount = metrics.length === 4 ? 2 : 3;
+  const columnCount = Math.min(maxColumnCount, Math.floor(width / MIN_COLUMN_WIDTH));
   const minWidth = Math.floor(width / columnCount);
 
   return (
     <View style={styles.grid}>
       {metrics.map(({ key, label, quantity }) => (
-        <LabeledMetric key={key} label={label} quantity={quantity} style={[styles.metric, { minWidth }]} />
+        <LabeledMetric
+          key={key}
+          label={label}
+          quantity={quantity}
+          style={[styles.metric, { minWidth }]}
+        />
       ))}
     </View>
   );

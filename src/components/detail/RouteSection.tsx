@@ -27,7 +27,7 @@ export function RouteSection({ route }: { route: RouteShape }) {
       <View accessible role="img" aria-label="Route of the run" style={size}>
         {isMapEnabled && isOnline && <RouteMap route={route} size={size} />}
         {(!isMapEnabled || isOnline === false) && (
-          <RouteOverlay route={projectRoute(route, size, spacing.xl)} size={size} />
+          <RouteOverlay route={projectRoute(route, size, spacing.xxl)} size={size} />
         )}
       </View>
       {isMapEnabled && isOnline === false && (

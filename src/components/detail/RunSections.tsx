@@ -14,11 +14,11 @@ import type { RunAnalysis } from '@/src/types/analysis';
 import { ChartSection } from './ChartSection';
 import { DetailSection } from './DetailSection';
 import { FactsSection } from './FactsSection';
-import { FigureTable } from './FigureTable';
 import { MetricGrid } from './MetricGrid';
 import { RouteSection } from './RouteSection';
 import { StageTimeline } from './StageTimeline';
 import { SummarySection } from './SummarySection';
+import { TableSection } from './TableSection';
 
 /** A section without data is left out. */
 export function RunSections({ analysis }: { analysis: RunAnalysis }) {
@@ -37,23 +37,22 @@ export function RunSections({ analysis }: { analysis: RunAnalysis }) {
       </FadeInView>
       <FadeInView index={2} style={styles.sections}>
         {stages.length > 0 && (
-          <DetailSection title="Intervals">
+          <TableSection title="Intervals" table={createStagesTable(stages, unit)} rowNoun="stage">
             <StageTimeline stages={stages} />
-            <FigureTable table={createStagesTable(stages, unit)} rowNoun="stage" />
-          </DetailSection>
+          </TableSection>
         )}
         {splits.length > 0 && (
-          <DetailSection title="Splits">
-            <FigureTable table={createSplitsTable(splits, unit)} rowNoun="split" />
-          </DetailSection>
+          <TableSection title="Splits" table={createSplitsTable(splits, unit)} rowNoun="split" />
         )}
         {getRunCharts(analysis).map((chart) => (
           <ChartSection key={chart.kind} chart={chart} unit={unit} />
         ))}
         {fastestEfforts.length > 0 && (
-          <DetailSection title="Fastest efforts">
-            <FigureTable table={createEffortsTable(fastestEfforts, unit)} rowNoun="effort" />
-          </DetailSection>
+          <TableSection
+            title="Fastest efforts"
+            table={createEffortsTable(fastestEfforts, unit)}
+            rowNoun="effort"
+          />
         )}
         {dynamics.length > 0 && (
           <DetailSection title="Running dynamics">

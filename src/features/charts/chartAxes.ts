@@ -22,17 +22,27 @@ type ValueDefinition = {
   format: (value: number, unit: DistanceUnit) => Quantity;
   /** Smallest axis range in series units, so that noise is not drawn as large swings. */
   minSpan: number;
+  /** Tick intervals in the displayed unit, in ascending order. */
+  steps: number[];
 };
+
+const DECIMAL_STEPS = [5, 10, 20, 25, 30, 40, 50, 100, 150, 200, 250, 500, 1000, 2000, 5000];
+const PACE_STEPS_SEC = [10, 15, 20, 30, 60, 90, 120, 180, 240, 300, 600, 1200];
 
 const VALUE_DEFINITIONS: Record<ChartKind, ValueDefinition> = {
-  pace: { convert: convertPace, format: formatPace, minSpan: 40 },
-  heartRate: { convert: (bpm) => bpm, format: formatHeartRate, minSpan: 20 },
-  elevation: { convert: convertElevation, format: formatElevation, minSpan: 20 },
+  pace: { convert: convertPace, format: formatPace, minSpan: 40, steps: PACE_STEPS_SEC },
+  heartRate: { convert: (bpm) => bpm, format: formatHeartRate, minSpan: 20, steps: DECIMAL_STEPS },
+  elevation: {
+    convert: convertElevation,
+    format: formatElevation,
+    minSpan: 20,
+    steps: DECIMAL_STEPS,
+  },
 };
 
-const CLOCK_STEPS_SEC = [15, 30, 60, 120, 180, 300, 600, 900, 1200, 1800];
+const CLOCK_STEPS_SEC = [15, 30, 60, 120, 300, 600, 900, 1200, 1800];
 const SECONDS_PER_HOUR = 3600;
-const VALUE_INTERVAL_COUNT = 3;
+const MAX_VALUE_INTERVAL_COUNT = 4;
 /** The pace axis ends at this multiple of the pace that 95 % of the points are faster than. */
 const SLOWEST_PACE_FACTOR = 1.25;
 
@@ -55,7 +65,7 @@ export function formatChartValue(kind: ChartKind, value: number, unit: DistanceU
 
 /** The domain runs from the bottom of the chart to its top. Faster paces are at the top. */
 export function createValueAxis(series: Series, kind: ChartKind, unit: DistanceUnit): Axis {
-  const { convert, format, minSpan } = VALUE_DEFINITIONS[kind];
+  const { convert, format, minSpan, steps } = VALUE_DEFINITIONS[kind];
   const values = series.points.map(({ y }) => y);
   const [minValue = 0, maxValue = 0] = extent(values);
   // A stop at a crossing would otherwise flatten the rest of the pace line.
@@ -66,10 +76,9 @@ export function createValueAxis(series: Series, kind: ChartKind, unit: DistanceU
   const margin = Math.max(0, minSpan - (upperValue - minValue)) / 2;
   const low = convert(Math.max(minValue - margin, Math.min(minValue, 0)), unit);
   const high = convert(upperValue + margin, unit);
+  const getIntervalCount = (size: number) => Math.ceil(high / size) - Math.floor(low / size);
   const step =
-    kind === 'pace'
-      ? getClockStep((high - low) / VALUE_INTERVAL_COUNT)
-      : tickStep(low, high, VALUE_INTERVAL_COUNT - 0.5);
+    steps.find((size) => getIntervalCount(size) <= MAX_VALUE_INTERVAL_COUNT) ?? high - low;
 
   const ticks = range(Math.floor(low / step), Math.ceil(high / step) + 1).map((stepCount) => {
     const value = (stepCount * step) / convert(1, unit);

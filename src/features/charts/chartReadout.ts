@@ -3,7 +3,12 @@ import { bisector, extent } from 'd3-array';
 import type { Series } from '@/src/types/analysis';
 import type { Point } from '@/src/types/geometry';
 import type { DistanceUnit } from '@/src/types/settings';
-import { formatDistance, formatDuration, joinQuantity, type Quantity } from '@/src/utils/formatMetrics';
+import {
+  formatDistance,
+  formatDuration,
+  joinQuantity,
+  type Quantity,
+} from '@/src/utils/formatMetrics';
 
 import { formatChartValue } from './chartAxes';
 import type { RunChart } from './runCharts';

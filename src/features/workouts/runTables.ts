@@ -2,6 +2,7 @@ import { createSplitBars } from '@/src/features/charts/splitBars';
 import type { FastestEffort, IntervalStage, Split } from '@/src/types/analysis';
 import type { DistanceUnit } from '@/src/types/settings';
 import {
+  formatCount,
   formatDistance,
   formatDuration,
   formatHeartRate,
@@ -22,7 +23,7 @@ export type TableRow = {
   barFraction?: number;
 };
 
-export type Table = { headers: string[]; rows: TableRow[] };
+export type Table = { summary: string; headers: string[]; rows: TableRow[] };
 
 type Column = { header: string; name: string; quantities: (Quantity | null)[] };
 
@@ -34,7 +35,11 @@ function createColumn(
   values: (number | null)[],
   format: (value: number) => Quantity,
 ): Column {
-  return { header, name, quantities: values.map((value) => (value === null ? null : format(value))) };
+  return {
+    header,
+    name,
+    quantities: values.map((value) => (value === null ? null : format(value))),
+  };
 }
 
 const createTimeColumn = (items: { durationSec: number }[]) =>
@@ -62,12 +67,20 @@ const createHeartRateColumn = (items: { avgHeartRate: number | null }[]) =>
   );
 
 /** Appends `columns` to rows that hold their first cell. A column without any value is left out. */
-function createTable(firstHeader: string, rows: TableRow[], columns: Column[]): Table {
+function createTable(
+  summary: string,
+  firstHeader: string,
+  rows: TableRow[],
+  columns: Column[],
+): Table {
   const recordedColumns = columns.filter(({ quantities }) => quantities.some(Boolean));
   return {
+    summary,
     headers: [firstHeader, ...recordedColumns.map(({ header }) => header)],
     rows: rows.map((row, index) => {
-      const cells = recordedColumns.map(({ quantities }) => quantities[index]?.value ?? MISSING_VALUE);
+      const cells = recordedColumns.map(
+        ({ quantities }) => quantities[index]?.value ?? MISSING_VALUE,
+      );
       const phrases = recordedColumns.flatMap(({ name, quantities }) => {
         const quantity = quantities[index];
         return quantity ? `${name} ${joinQuantity(quantity)}` : [];
@@ -83,7 +96,10 @@ function createTable(firstHeader: string, rows: TableRow[], columns: Column[]): 
 
 export function createSplitsTable(splits: Split[], unit: DistanceUnit): Table {
   const unitName = unit === 'mi' ? 'Mile' : 'Kilometre';
-  const rows = createSplitBars(splits, unit).map(({ label, fraction, isFastest, isPartial }) => {
+  const bars = createSplitBars(splits, unit);
+  const fastest = bars.find(({ isFastest }) => isFastest)?.split;
+  const summary = fastest ? `fastest ${joinQuantity(formatPace(fastest.paceSecPerKm, unit))}` : '';
+  const rows = bars.map(({ label, fraction, isFastest, isPartial }) => {
     const name = isPartial ? `Last ${label} ${unit}` : `${unitName} ${label}`;
     return {
       cells: [label],
@@ -92,7 +108,7 @@ export function createSplitsTable(splits: Split[], unit: DistanceUnit): Table {
       barFraction: fraction,
     };
   });
-  return createTable(unit, rows, [
+  return createTable(summary, unit, rows, [
     createPaceColumn(splits, unit),
     createHeartRateColumn(splits),
     createColumn(
@@ -113,7 +129,7 @@ export function createStagesTable(stages: IntervalStage[], unit: DistanceUnit): 
       : STAGE_NAMES[stage.kind];
     return { cells: [name], description: name, isHighlighted: isWork };
   });
-  return createTable('Stage', rows, [
+  return createTable(formatCount(workStages.length, 'work stage'), 'Stage', rows, [
     createTimeColumn(stages),
     createColumn(
       unit,
@@ -132,5 +148,8 @@ export function createEffortsTable(efforts: FastestEffort[], unit: DistanceUnit)
     description: `Fastest ${name}`,
     isHighlighted: false,
   }));
-  return createTable('Distance', rows, [createTimeColumn(efforts), createPaceColumn(efforts, unit)]);
+  return createTable(`pace per ${unit}`, 'Distance', rows, [
+    createTimeColumn(efforts),
+    createPaceColumn(efforts, unit),
+  ]);
 }

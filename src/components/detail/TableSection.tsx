@@ -1,5 +1,5 @@
 import { max, sum } from 'd3-array';
-import { useState, useTransition } from 'react';
+import { useState, useTransition, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, typography } from '@/constants/theme';
@@ -7,14 +7,17 @@ import { Button } from '@/src/components/ui/Button';
 import type { Table } from '@/src/features/workouts/runTables';
 import { formatCount } from '@/src/utils/formatMetrics';
 
+import { DetailSection } from './DetailSection';
 import { CELL_GAP, FigureRow, type TableLayout } from './FigureRow';
 import { useSectionWidth } from './useSectionWidth';
 
-type FigureTableProps = {
+/** `children` are shown above the table. */
+type TableSectionProps = PropsWithChildren<{
+  title: string;
   table: Table;
   /** Singular noun for a row, such as "split". */
   rowNoun: string;
-};
+}>;
 
 /** A half marathon's splits show in full. A longer table opens collapsed, and mounts few rows. */
 const MAX_UNCOLLAPSED_ROW_COUNT = 24;
@@ -35,7 +38,7 @@ function getTableLayout({ headers, rows }: Table, width: number): TableLayout {
   return { columnLengths, hasBars, maxFontScale: Math.max(1, Math.min(2, fittingScale)) };
 }
 
-export function FigureTable({ table, rowNoun }: FigureTableProps) {
+export function TableSection({ title, table, rowNoun, children }: TableSectionProps) {
   const layout = getTableLayout(table, useSectionWidth());
   const [isExpanded, setIsExpanded] = useState(false);
   const [isExpanding, startTransition] = useTransition();
@@ -43,35 +46,41 @@ export function FigureTable({ table, rowNoun }: FigureTableProps) {
   const rows = isCollapsed ? table.rows.slice(0, COLLAPSED_ROW_COUNT) : table.rows;
 
   return (
-    <View>
-      <View aria-hidden style={styles.header}>
-        <FigureRow
-          cells={table.headers.map((header) => header.toUpperCase())}
-          layout={layout}
-          color={colors.textSecondary}
-        />
-      </View>
-      {rows.map(({ cells, description, isHighlighted, barFraction = 0 }, index) => (
-        <View key={index} accessible aria-label={description}>
+    <DetailSection title={title} summary={table.summary}>
+      {children}
+      <View>
+        <View aria-hidden style={styles.header}>
           <FigureRow
-            cells={cells}
+            cells={table.headers.map((header) => header.toUpperCase())}
             layout={layout}
-            color={isHighlighted ? colors.accent : colors.text}
-            bar={{ fraction: barFraction, color: isHighlighted ? colors.accent : colors.accentMuted }}
+            color={colors.textSecondary}
           />
         </View>
-      ))}
-      {isCollapsed && (
-        <Button
-          isCompact
-          variant="secondary"
-          label={`Show all ${formatCount(table.rows.length, rowNoun)}`}
-          isLoading={isExpanding}
-          onPress={() => startTransition(() => setIsExpanded(true))}
-          style={styles.expandButton}
-        />
-      )}
-    </View>
+        {rows.map(({ cells, description, isHighlighted, barFraction = 0 }, index) => (
+          <View key={index} accessible aria-label={description}>
+            <FigureRow
+              cells={cells}
+              layout={layout}
+              color={isHighlighted ? colors.accent : colors.text}
+              bar={{
+                fraction: barFraction,
+                color: isHighlighted ? colors.accent : colors.accentMuted,
+              }}
+            />
+          </View>
+        ))}
+        {isCollapsed && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={`Show all ${formatCount(table.rows.length, rowNoun)}`}
+            isLoading={isExpanding}
+            onPress={() => startTransition(() => setIsExpanded(true))}
+            style={styles.expandButton}
+          />
+        )}
+      </View>
+    </DetailSection>
   );
 }
 
