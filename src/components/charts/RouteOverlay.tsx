@@ -18,7 +18,7 @@ export function RouteOverlay({ route, size }: { route: ProjectedRoute; size: Siz
   ];
 
   return (
-    <View style={size}>
+    <View testID="route-overlay" style={size}>
       <Svg {...size}>
         <Path
           d={route.path}

@@ -27,7 +27,7 @@ const X_AXIS_HEIGHT = 20;
 
 export function ChartSection({ chart, unit }: { chart: RunChart; unit: DistanceUnit }) {
   const size = { width: useSectionWidth() - Y_AXIS_WIDTH, height: PLOT_HEIGHT };
-  const { gesture, touchX } = useChartScrubber(`${chart.kind}-scrubber`);
+  const { gesture, touchX } = useChartScrubber();
   const color = CHART_COLORS[chart.kind];
   const geometry = createChartGeometry({ ...chart, unit, size });
   const index = touchX === null ? null : findNearestIndex(geometry.points, touchX);

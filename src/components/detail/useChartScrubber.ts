@@ -8,7 +8,7 @@ const HOLD_MS = 200;
  * Tracks the finger after a horizontal move or a short hold. A vertical move before either one
  * fails the gesture, so the screen scrolls. `touchX` is null while no finger is tracked.
  */
-export function useChartScrubber(testId: string) {
+export function useChartScrubber() {
   const [touchX, setTouchX] = useState<number | null>(null);
 
   const createPan = () =>
@@ -20,8 +20,7 @@ export function useChartScrubber(testId: string) {
   const gesture = Gesture.Race(
     createPan()
       .activeOffsetX([-ACTIVATION_OFFSET, ACTIVATION_OFFSET])
-      .failOffsetY([-ACTIVATION_OFFSET, ACTIVATION_OFFSET])
-      .withTestId(testId),
+      .failOffsetY([-ACTIVATION_OFFSET, ACTIVATION_OFFSET]),
     createPan().activateAfterLongPress(HOLD_MS),
   );
 

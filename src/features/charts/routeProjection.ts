@@ -53,7 +53,7 @@ function getRouteRect({ segments }: RouteShape, minSpanM: number): Rect {
   });
 }
 
-export function toMercatorRect({ north, south, east, west }: MapBounds): Rect {
+function toMercatorRect({ north, south, east, west }: MapBounds): Rect {
   const topLeft = toMercator({ lat: north, lon: west });
   const bottomRight = toMercator({ lat: south, lon: east });
   return { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y };

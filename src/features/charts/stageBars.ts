@@ -5,7 +5,7 @@ import type { StageKind } from '@/src/types/workout';
 
 import { getBarFraction } from './splitBars';
 
-/** Heights for a run in which some stage has no pace. */
+/** Heights for a run in which no stage has a pace. */
 const FRACTIONS_BY_KIND: Record<StageKind, number> = {
   warmup: 0.5,
   work: 1,
@@ -15,8 +15,10 @@ const FRACTIONS_BY_KIND: Record<StageKind, number> = {
 
 /** One bar height from 0 to 1 per stage. A faster stage has a taller bar. */
 export function getStageBarFractions(stages: IntervalStage[]): number[] {
-  const paces = stages.flatMap(({ paceSecPerKm }) => paceSecPerKm ?? []);
-  if (paces.length < stages.length) return stages.map(({ kind }) => FRACTIONS_BY_KIND[kind]);
-  const fastestPace = min(paces) ?? 0;
-  return paces.map((pace) => getBarFraction(pace, fastestPace));
+  const fastestPace = min(stages, ({ paceSecPerKm }) => paceSecPerKm);
+  return stages.map(({ kind, paceSecPerKm }) =>
+    fastestPace === undefined
+      ? FRACTIONS_BY_KIND[kind]
+      : getBarFraction(paceSecPerKm ?? Infinity, fastestPace),
+  );
 }
