@@ -187,7 +187,7 @@ describe('making a card', () => {
   it('returns to the editor that opened the screen', async () => {
     const services = createServices(FIXED_PLANS.fiveKm);
     fireEvent.press(await findRow(services));
-    fireEvent.press(await screen.findByLabelText('Run details'));
+    fireEvent.press(await screen.findByLabelText('Workout details'));
 
     fireEvent.press(await screen.findByLabelText('Make a card'));
 
