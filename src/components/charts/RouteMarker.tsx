@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { AppText } from '@/src/components/ui/AppText';
 
-export const ROUTE_MARKER_SIZE = 48;
+export const ROUTE_MARKER_SIZE = 44;
 
 /** `label` is a route end, or a distance in whole kilometres or miles. */
 type RouteMarkerProps = { label: 'start' | 'finish' | number };
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   finish: { alignItems: 'center', marginBottom: ROUTE_MARKER_SIZE / 2 },
-  stem: { width: 2, height: 8, backgroundColor: colors.text },
+  stem: { width: 2, height: 6, backgroundColor: colors.text },
   chequer: {
     width: 16,
     height: 16,

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { LabeledMetric } from '@/src/components/ui/LabeledMetric';
@@ -8,23 +9,26 @@ import { useSectionWidth } from './useSectionWidth';
 
 const MIN_COLUMN_WIDTH = 100;
 
-/** Equal columns. A metric that is wider than its column, as with large text, pushes the others on. */
+/** Up to three equal columns. There are fewer when a metric is too wide, as with large text. */
 export function MetricGrid({ metrics }: { metrics: RunMetric[] }) {
   const width = useSectionWidth();
+  const [widestMetricWidth, setWidestMetricWidth] = useState(MIN_COLUMN_WIDTH);
   // Four metrics form a square, which leaves none alone in the last row.
   const maxColumnCount = metrics.length === 4 ? 2 : 3;
-  const columnCount = Math.min(maxColumnCount, Math.floor(width / MIN_COLUMN_WIDTH));
+  const columnCount = Math.max(1, Math.min(maxColumnCount, Math.floor(width / widestMetricWidth)));
   const minWidth = Math.floor(width / columnCount);
+
+  function recordOverflow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (Math.round(layout.width) <= minWidth) return;
+    setWidestMetricWidth((widest) => Math.max(widest, layout.width));
+  }
 
   return (
     <View style={styles.grid}>
       {metrics.map(({ key, label, quantity }) => (
-        <LabeledMetric
-          key={key}
-          label={label}
-          quantity={quantity}
-          style={[styles.metric, { minWidth }]}
-        />
+        <View key={key} onLayout={recordOverflow} style={[styles.cell, { minWidth }]}>
+          <LabeledMetric label={label} quantity={quantity} />
+        </View>
       ))}
     </View>
   );
@@ -32,5 +36,5 @@ export function MetricGrid({ metrics }: { metrics: RunMetric[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  metric: { paddingRight: spacing.sm },
+  cell: { paddingRight: spacing.sm },
 });
