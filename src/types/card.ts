@@ -29,6 +29,8 @@ export type CardBlock = BlockStyle & {
   variant?: BlockVariant;
   /** Set by templates, to give several blocks one width. In card points at scale 1. */
   minWidth?: number;
+  /** Set by templates. Square corners and more padding let adjacent blocks form one panel. */
+  isPanel?: boolean;
 };
 
 export type CardFormat = 'original' | '9:16' | '4:5' | '1:1';
@@ -37,7 +39,7 @@ export type CardFormat = 'original' | '9:16' | '4:5' | '1:1';
 export type CardCrop = { x: number; y: number; zoom: number };
 
 /** 'full' dims evenly. The others fade out from that edge. */
-export type DimmingArea = 'full' | 'top' | 'bottom' | 'left';
+export type DimmingArea = 'full' | 'bottom' | 'left';
 
 /** Everything that the runner edits. It holds at most one block per metric and no health value. */
 export type CardLayout = {
@@ -89,8 +91,6 @@ export type TemplateRow = {
   variant?: BlockVariant;
   /** The largest scale. Defaults to 1. */
   scale?: number;
-  /** Defaults to the group's `horizontal`. */
-  align?: BlockAlign;
   /** Defaults to the template's `style`. */
   style?: BlockStyle;
   /** Widens the blocks until the row fills the group's width. */
@@ -99,18 +99,21 @@ export type TemplateRow = {
   inset?: number;
 };
 
-type GroupPlacement = {
+/** Rows stacked at one anchor of the content area. */
+export type TemplateGroup = {
   horizontal: BlockAlign;
   vertical: 'top' | 'middle' | 'bottom';
-  /** The largest width in card points. Defaults to that of the content area. */
-  width?: number;
-};
-
-/** Rows stacked at one anchor of the content area. `wide` overrides it on a landscape card. */
-export type TemplateGroup = GroupPlacement & {
   rows: TemplateRow[];
+  /** The blocks' text alignment. Defaults to `horizontal`. */
+  align?: BlockAlign;
+  /** The largest width in card points. Defaults to all that is available. */
+  width?: number;
   gap?: number;
-  wide?: Partial<GroupPlacement>;
+  isPanel?: boolean;
+  /** Extends the available area over the card's margins, but not over the story areas. */
+  isFullBleed?: boolean;
+  /** Overrides for a landscape card. */
+  wide?: Partial<TemplateGroup>;
 };
 
 export type CardTemplate = Pick<CardLayout, 'dimming' | 'dimmingArea'> & {

@@ -14,10 +14,12 @@ type CardBlockViewProps = {
   pointSize: number;
 };
 
+const CORNER_RADIUS = 8;
+
 /** Draws a block at its measured size, with no transform. The parent positions it. */
 export function CardBlockView({ block, scene, pointSize }: CardBlockViewProps) {
   const drawing = drawBlock(block, scene);
-  const { size, cornerRadius, shapes, lines } = drawing;
+  const { size, hasBox, shapes, lines } = drawing;
   const scaledPointSize = pointSize * block.scale;
 
   return (
@@ -26,8 +28,8 @@ export function CardBlockView({ block, scene, pointSize }: CardBlockViewProps) {
       style={[
         styles.block,
         { width: size.width * scaledPointSize, height: size.height * scaledPointSize },
-        cornerRadius !== null && {
-          borderRadius: cornerRadius * scaledPointSize,
+        hasBox && {
+          borderRadius: block.isPanel ? 0 : CORNER_RADIUS * scaledPointSize,
           backgroundColor: colord(block.bgColor).alpha(block.bgOpacity).toRgbString(),
         },
       ]}

@@ -8,9 +8,8 @@ import type { Size } from '@/src/types/geometry';
 type CardDimmingProps = { layout: Pick<CardLayout, 'dimming' | 'dimmingArea'>; size: Size };
 
 const GRADIENT_VECTORS = {
-  top: { x1: 0, y1: 0, x2: 0, y2: 0.7 },
-  bottom: { x1: 0, y1: 1, x2: 0, y2: 0.25 },
-  left: { x1: 0, y1: 0, x2: 0.95, y2: 0 },
+  bottom: { x1: 0, y1: 1, x2: 0, y2: 0.2 },
+  left: { x1: 0, y1: 0, x2: 1, y2: 0 },
 };
 
 /** Opacities at equal steps along the gradient. They ease out, so that it has no visible edge. */

@@ -3,7 +3,13 @@ import { max, range, sum } from 'd3-array';
 import type { BlockAlign, CardBlock, CardMetric, CardScene } from '@/src/types/card';
 import type { Rect } from '@/src/types/geometry';
 
-import { measureBlock, MIN_BLOCK_SCALE, moveBlock, replaceBlocks } from './blockGeometry';
+import {
+  measureBlock,
+  MIN_BLOCK_SCALE,
+  moveBlock,
+  replaceBlocks,
+  resetBlockShape,
+} from './blockGeometry';
 import { ALIGN_FRACTIONS } from './blocks/blockDrawing';
 import { getVisibleBlocks } from './cardMetrics';
 
@@ -76,7 +82,7 @@ function selectBlocks(
 ): CardBlock[] {
   return metrics
     .flatMap((metric) => blocks.filter((block) => block.metric === metric))
-    .map(({ variant, minWidth, ...block }) => ({ ...block, align, scale }));
+    .map((block) => ({ ...resetBlockShape(block), align, scale }));
 }
 
 function arrangeLowerThird(blocks: CardBlock[], area: Rect, scene: CardScene): CardBlock[] {

@@ -56,6 +56,11 @@ export function clampBlock(block: CardBlock, scene: CardScene): CardBlock {
   return isValid ? block : moveBlock(scaled, frame, scene);
 }
 
+/** Removes what only templates set. */
+export function resetBlockShape({ variant, minWidth, isPanel, ...block }: CardBlock): CardBlock {
+  return block;
+}
+
 /** Returns `blocks` in their order, each replaced by the one in `replacements` for its metric. */
 export function replaceBlocks(blocks: CardBlock[], replacements: CardBlock[]): CardBlock[] {
   return blocks.map((block) => replacements.find(({ metric }) => metric === block.metric) ?? block);

@@ -21,6 +21,12 @@ export function getStoryAreas(format: CardFormat): Rect[] {
   ];
 }
 
+/** Returns the content area with its margins, which is the card without the story areas. */
+export function getBleedArea({ size, contentArea }: CardScene): Rect {
+  const y = contentArea.y === CARD_MARGIN ? 0 : contentArea.y;
+  return { x: 0, y, width: size.width, height: size.height - 2 * y };
+}
+
 export function createCardScene(
   { format, caption }: Pick<CardLayout, 'format' | 'caption'>,
   content: CardContent,

@@ -15,7 +15,7 @@ const fractionSchema = createRangeSchema(0, 1);
 const lengthSchema = z.number().check(z.positive());
 const sizeSchema = z.object({ width: lengthSchema, height: lengthSchema });
 const rectSchema = z.extend(sizeSchema, { x: z.number(), y: z.number() });
-const dimmingAreaSchema = z.enum(['full', 'top', 'bottom', 'left']);
+const dimmingAreaSchema = z.enum(['full', 'bottom', 'left']);
 
 const blockSchema = z.extend(blockStyleSchema, {
   id: z.string(),
@@ -27,6 +27,7 @@ const blockSchema = z.extend(blockStyleSchema, {
   align: z.enum(['left', 'center', 'right']),
   variant: z.optional(z.enum(['standard', 'hero', 'compact', 'row'])),
   minWidth: z.optional(lengthSchema),
+  isPanel: z.optional(z.boolean()),
 }) satisfies z.ZodMiniType<CardBlock>;
 
 /** Only `blocks` is required, so a record from before the other fields existed still parses. */

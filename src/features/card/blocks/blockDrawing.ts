@@ -24,16 +24,15 @@ export type Shape = {
 /** What a block looks like at scale 1, in card points from its top left corner. */
 export type BlockDrawing = {
   size: Size;
-  /** Null for a block without a background box. */
-  cornerRadius: number | null;
+  /** Whether the block's background colour fills its frame. */
+  hasBox: boolean;
   lines: TextLine[];
   shapes: Shape[];
 };
 
-export type BlockOptions = { align: BlockAlign; minWidth: number };
+export type BlockOptions = { align: BlockAlign; minWidth: number; isPanel: boolean };
 
 export const BLOCK_PADDING = 8;
-export const CORNER_RADIUS = 8;
 
 export const LABEL_STYLE: CardTextStyle = { font: 'bodyStrong', fontSize: 8.5, letterSpacing: 1 };
 
@@ -53,7 +52,7 @@ export function drawTag(text: string, { align, minWidth }: BlockOptions): BlockD
   const x = getAlignedX(align, width, BLOCK_PADDING);
   return {
     size: { width, height: baseline + BLOCK_PADDING },
-    cornerRadius: CORNER_RADIUS,
+    hasBox: true,
     lines: [{ ...style, text: capitals, x, baseline, align }],
     shapes: [],
   };

@@ -6,11 +6,11 @@ import { drawCaption } from './drawCaption';
 import { drawElevationProfile, drawRoute, drawSplits } from './drawGraphics';
 import { drawQuantity } from './drawQuantity';
 
-type BlockAppearance = Pick<CardBlock, 'metric' | 'align' | 'variant' | 'minWidth'>;
+type BlockAppearance = Pick<CardBlock, 'metric' | 'align' | 'variant' | 'minWidth' | 'isPanel'>;
 
 const EMPTY_DRAWING: BlockDrawing = {
   size: { width: 0, height: 0 },
-  cornerRadius: null,
+  hasBox: false,
   lines: [],
   shapes: [],
 };
@@ -19,9 +19,10 @@ const EMPTY_DRAWING: BlockDrawing = {
 const drawingCache = new WeakMap<CardScene, Map<string, BlockDrawing>>();
 
 function createDrawing(block: BlockAppearance, scene: CardScene): BlockDrawing | undefined {
-  const { metric, align, variant = 'standard', minWidth = 0 } = block;
+  const { metric, align, variant = 'standard', minWidth = 0, isPanel = false } = block;
   const { content, caption } = scene;
-  const options = { align, minWidth };
+  // A width that was set on a wider card must let the block fit this one at half scale.
+  const options = { align, isPanel, minWidth: Math.min(minWidth, 2 * scene.size.width) };
   switch (metric) {
     case 'route':
       return content.route && drawRoute(content.route, variant);
@@ -43,7 +44,7 @@ function createDrawing(block: BlockAppearance, scene: CardScene): BlockDrawing |
 /** Returns a drawing of size zero when the block's metric has no value. */
 export function drawBlock(block: BlockAppearance, scene: CardScene): BlockDrawing {
   const drawings = drawingCache.get(scene) ?? new Map<string, BlockDrawing>();
-  const key = [block.metric, block.align, block.variant, block.minWidth].join();
+  const key = [block.metric, block.align, block.variant, block.minWidth, block.isPanel].join();
   const drawing = drawings.get(key) ?? createDrawing(block, scene) ?? EMPTY_DRAWING;
   drawingCache.set(scene, drawings.set(key, drawing));
   return drawing;

@@ -2,13 +2,7 @@ import { max } from 'd3-array';
 
 import type { BlockVariant } from '@/src/types/card';
 
-import {
-  BLOCK_PADDING,
-  CORNER_RADIUS,
-  getAlignedX,
-  type BlockDrawing,
-  type BlockOptions,
-} from './blockDrawing';
+import { BLOCK_PADDING, getAlignedX, type BlockDrawing, type BlockOptions } from './blockDrawing';
 import {
   getCapHeight,
   hasGlyph,
@@ -70,7 +64,7 @@ export function drawCaption(
   const firstBaseline = paddingY + getCapHeight(style);
   return {
     size: { width, height: firstBaseline + Math.max(0, lines.length - 1) * linePitch + paddingY },
-    cornerRadius: CORNER_RADIUS,
+    hasBox: true,
     lines: lines.map((text, index) => ({
       ...style,
       text,

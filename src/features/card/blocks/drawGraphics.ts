@@ -8,7 +8,6 @@ import type { BlockVariant, CardSplit } from '@/src/types/card';
 
 import {
   BLOCK_PADDING,
-  CORNER_RADIUS,
   getAlignedX,
   LABEL_STYLE,
   type BlockDrawing,
@@ -28,7 +27,7 @@ const CASING_WIDTH = 1;
 const SPLITS = { width: 140, rowHeight: 13, barWidth: 5, paceWidth: 32, gap: 8 };
 const SPLIT_TEXT_STYLE: CardTextStyle = { font: 'bodyStrong', fontSize: 9 };
 
-const PROFILE = { width: 150, height: 64, strokeWidth: 1.8, fillOpacity: 0.28 };
+const PROFILE = { width: 150, height: 72, strokeWidth: 1.6, fillOpacity: 0.3 };
 /** Keeps the noise of a flat run from looking like hills. */
 const MIN_PROFILE_SPAN_M = 40;
 
@@ -42,7 +41,7 @@ export function drawRoute(route: RouteShape, variant: BlockVariant): BlockDrawin
   const { path } = projectRoute(route, size, BLOCK_PADDING);
   return {
     size,
-    cornerRadius: null,
+    hasBox: false,
     lines: [],
     shapes: [
       { path, paint: 'background', strokeWidth: strokeWidth + 2 * CASING_WIDTH },
@@ -73,7 +72,7 @@ export function drawSplits(
 
   return {
     size: { width, height: getBaseline(splits.length - 1) + BLOCK_PADDING },
-    cornerRadius: CORNER_RADIUS,
+    hasBox: true,
     lines: [
       { ...LABEL_STYLE, text: title.toUpperCase(), x: titleX, baseline: titleBaseline, align },
       ...splits.flatMap(({ label, pace }, index): TextLine[] => {
@@ -111,5 +110,5 @@ export function drawElevationProfile({ points }: Series, { minWidth }: BlockOpti
     { path: fillPath, paint: 'text', opacity: PROFILE.fillOpacity },
     { path: linePath, paint: 'text', strokeWidth: PROFILE.strokeWidth },
   ];
-  return { size, cornerRadius: CORNER_RADIUS, lines: [], shapes };
+  return { size, hasBox: true, lines: [], shapes };
 }

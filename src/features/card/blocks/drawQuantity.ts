@@ -4,7 +4,6 @@ import type { Quantity } from '@/src/utils/formatMetrics';
 import {
   ALIGN_FRACTIONS,
   BLOCK_PADDING,
-  CORNER_RADIUS,
   getAlignedX,
   LABEL_STYLE,
   type BlockDrawing,
@@ -59,6 +58,9 @@ const QUANTITY_STYLES: Record<BlockVariant, QuantityStyle> = {
   },
 };
 
+/** Added above and below the text of a panel, in em of its value. */
+const PANEL_PADDING = 0.1;
+
 function measureQuantity({ value, unit }: Quantity, style: QuantityStyle): number {
   const unitWidth = unit ? style.unitGap + measureText(unit, style.unit) : 0;
   return measureText(value, style.value) + unitWidth;
@@ -89,7 +91,7 @@ function drawRow(label: string, quantity: Quantity, { minWidth }: BlockOptions):
   const labelBaseline = (height + getCapHeight(LABEL_STYLE)) / 2;
   return {
     size: { width, height },
-    cornerRadius: CORNER_RADIUS,
+    hasBox: true,
     lines: [
       { ...LABEL_STYLE, text: label, x: paddingX, baseline: labelBaseline, align: 'left' },
       ...createQuantityLines(quantity, style, width - paddingX - quantityWidth, height - paddingY),
@@ -107,9 +109,10 @@ export function drawQuantity(
   const label = name.toUpperCase();
   if (variant === 'row') return drawRow(label, quantity, options);
 
-  const { align, minWidth } = options;
+  const { align, minWidth, isPanel } = options;
   const style = QUANTITY_STYLES[variant];
-  const { paddingX, paddingY } = style;
+  const { paddingX } = style;
+  const paddingY = style.paddingY + (isPanel ? PANEL_PADDING * style.value.fontSize : 0);
   const quantityWidth = measureQuantity(quantity, style);
   const labelWidth = style.label ? measureText(label, style.label) : 0;
   const width = Math.max(minWidth, Math.max(labelWidth, quantityWidth) + 2 * paddingX);
@@ -119,7 +122,7 @@ export function drawQuantity(
   const quantityX = x - ALIGN_FRACTIONS[align] * quantityWidth;
   return {
     size: { width, height: baseline + paddingY },
-    cornerRadius: CORNER_RADIUS,
+    hasBox: true,
     lines: [
       ...(style.label ? [{ ...LABEL_STYLE, text: label, x, baseline: labelBaseline, align }] : []),
       ...createQuantityLines(quantity, style, quantityX, baseline),

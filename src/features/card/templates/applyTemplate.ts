@@ -7,9 +7,11 @@ import {
   MIN_BLOCK_SCALE,
   moveBlock,
   replaceBlocks,
+  resetBlockShape,
 } from '@/src/features/card/blockGeometry';
 import { ALIGN_FRACTIONS } from '@/src/features/card/blocks/blockDrawing';
 import { hasMetricValue } from '@/src/features/card/cardMetrics';
+import { getBleedArea } from '@/src/features/card/cardScene';
 import { clamp, containsRect, getBoundingRect, hasOverlap } from '@/src/features/card/rects';
 import type {
   BlockSlot,
@@ -20,6 +22,7 @@ import type {
   TemplateGroup,
   TemplateRow,
 } from '@/src/types/card';
+import type { Rect } from '@/src/types/geometry';
 
 type FilledRow = TemplateRow & { blocks: CardBlock[] };
 type FilledGroup = Omit<TemplateGroup, 'rows'> & { rows: FilledRow[] };
@@ -50,7 +53,8 @@ function fillGroups(template: CardTemplate, blocks: CardBlock[], scene: CardScen
         y,
         visible: true,
         scale: 1,
-        align: row.align ?? group.horizontal,
+        align: group.align ?? group.horizontal,
+        isPanel: group.isPanel ?? false,
         variant: row.variant ?? 'standard',
         ...(row.style ?? template.style),
       })),
@@ -84,10 +88,14 @@ function sizeRow(row: FilledRow, maxWidth: number, gap: number, factor: number, 
   );
 }
 
+function getGroupArea({ isFullBleed }: FilledGroup, scene: CardScene): Rect {
+  return isFullBleed ? getBleedArea(scene) : scene.contentArea;
+}
+
 function layOutGroup(group: FilledGroup, factor: number, scene: CardScene): BlockSlot[] {
-  const { contentArea } = scene;
+  const area = getGroupArea(group, scene);
   const { gap = 0, width = Infinity } = group;
-  const maxWidth = Math.min(contentArea.width, width * Math.sqrt(factor));
+  const maxWidth = Math.min(area.width, width * factor);
   const rows = group.rows.map((row) =>
     sizeRow(row, maxWidth, gap, factor, scene).map((block) => ({
       block,
@@ -97,10 +105,10 @@ function layOutGroup(group: FilledGroup, factor: number, scene: CardScene): Bloc
   const rowHeights = rows.map((row) => max(row, ({ size }) => size.height) ?? 0);
   const groupHeight = sum(rowHeights) + gap * (rows.length - 1);
 
-  let y = contentArea.y + VERTICAL_FRACTIONS[group.vertical] * (contentArea.height - groupHeight);
+  let y = area.y + VERTICAL_FRACTIONS[group.vertical] * (area.height - groupHeight);
   return rows.flatMap((row, rowIndex) => {
     const rowWidth = sum(row, ({ size }) => size.width) + gap * (row.length - 1);
-    let x = contentArea.x + ALIGN_FRACTIONS[group.horizontal] * (contentArea.width - rowWidth);
+    let x = area.x + ALIGN_FRACTIONS[group.horizontal] * (area.width - rowWidth);
     const slots = row.map(({ block, size }) => {
       const frame = { x, y, ...size };
       x += size.width + gap;
@@ -123,13 +131,16 @@ export function applyTemplate(
     const bounds = layOutGroups(factor).map((slots) =>
       getBoundingRect(slots.map(({ frame }) => frame)),
     );
-    return !hasOverlap(bounds) && bounds.every((rect) => containsRect(scene.contentArea, rect));
+    return (
+      !hasOverlap(bounds) &&
+      bounds.every((rect, index) => containsRect(getGroupArea(groups[index], scene), rect))
+    );
   };
   const factor = SHRINK_FACTORS.find(fitsCard) ?? SHRINK_FACTORS[SHRINK_FACTORS.length - 1];
 
   // A block that is shown later has the template's colours.
-  const hiddenBlocks = layout.blocks.map(({ variant, minWidth, ...block }) => ({
-    ...block,
+  const hiddenBlocks = layout.blocks.map((block) => ({
+    ...resetBlockShape(block),
     ...template.style,
     visible: false,
     scale: 1,
