@@ -38,7 +38,12 @@ export function RootNavigator() {
       onReady={system.hideSplashScreen}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+          // A back swipe from anywhere, the iOS 26 default, competes with sliders, charts and blocks.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {hasAccess ? (
           <>
