@@ -1,10 +1,13 @@
-import { Screen } from '@/src/components/layout/Screen';
-import { ScreenHeader } from '@/src/components/layout/ScreenHeader';
+import { AccessHelp } from '@/src/components/onboarding/AccessHelp';
+import { Welcome } from '@/src/components/onboarding/Welcome';
+import { useHealthConnection } from '@/src/hooks/useHealthConnection';
 
 export function OnboardingScreen() {
-  return (
-    <Screen>
-      <ScreenHeader title="Onboarding" />
-    </Screen>
+  const { problem, isRequesting, requestAccess } = useHealthConnection();
+
+  return problem ? (
+    <AccessHelp problem={problem} isRetrying={isRequesting} onRetry={requestAccess} />
+  ) : (
+    <Welcome isConnecting={isRequesting} onConnect={requestAccess} />
   );
 }

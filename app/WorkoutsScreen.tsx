@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -14,6 +14,11 @@ import type { PeriodSelection } from '@/src/features/periods/periodSelection';
 import { useRuns } from '@/src/hooks/queries/runs';
 import { useExclusiveSwipe } from '@/src/hooks/useExclusiveSwipe';
 import { usePeriodSelection } from '@/src/hooks/usePeriodSelection';
+
+// The calendar library is evaluated on first use instead of at launch.
+const CustomRangeSheet = lazy(async () => ({
+  default: (await import('@/src/components/workouts/CustomRangeSheet')).CustomRangeSheet,
+}));
 
 const PERIOD_OPTIONS = [...CALENDAR_PERIOD_OPTIONS, { value: 'custom', label: 'Custom' }] as const;
 
@@ -56,10 +61,15 @@ export function WorkoutsScreen() {
       <RunList
         runs={runsQuery.data}
         header={header}
-        placeholder={<RunListPlaceholder query={runsQuery} />}
+        placeholder={<RunListPlaceholder query={runsQuery} period={period} />}
         onRefresh={runsQuery.refetch}
         onSwipeStart={handleSwipeStart}
       />
+      {isChoosingDates && (
+        <Suspense>
+          <CustomRangeSheet period={period} onClose={() => setIsChoosingDates(false)} />
+        </Suspense>
+      )}
     </Screen>
   );
 }

@@ -2,14 +2,24 @@ import { SneakerMoveIcon } from 'phosphor-react-native/src/icons/SneakerMove';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius } from '@/constants/theme';
+import { RouteLine } from '@/src/components/charts/RouteLine';
+import { useRouteThumbnail } from '@/src/hooks/queries/routeThumbnail';
 import type { Workout } from '@/src/types/workout';
 
 const TILE_SIZE = 60;
+const ROUTE_SIZE = { width: 48, height: 48 };
 
 export function RouteThumbnail({ workout }: { workout: Workout }) {
+  const { data: route, isLoading } = useRouteThumbnail(workout);
+
   return (
     <View style={styles.tile}>
-      {workout && <SneakerMoveIcon size={26} color={colors.textSecondary} />}
+      {route && (
+        <View testID="route-thumbnail">
+          <RouteLine route={route} size={ROUTE_SIZE} color={colors.accent} strokeWidth={1.75} />
+        </View>
+      )}
+      {!route && !isLoading && <SneakerMoveIcon size={26} color={colors.textSecondary} />}
     </View>
   );
 }

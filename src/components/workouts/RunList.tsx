@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
 import { useDraftMaintenance } from '@/src/hooks/editor/useDraftMaintenance';
 import { useCardLauncher } from '@/src/hooks/useCardLauncher';
+import { useRetryMissingThumbnails } from '@/src/hooks/queries/routeThumbnail';
 import type { SwipeStartHandler } from '@/src/hooks/useExclusiveSwipe';
 import type { RootNavigation } from '@/src/types/navigation';
 import type { Workout } from '@/src/types/workout';
@@ -31,6 +32,9 @@ export function RunList({ runs, header, placeholder, onRefresh, onSwipeStart }: 
   useDraftMaintenance();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const retryMissingThumbnails = useRetryMissingThumbnails();
+  // Opening a run can grant the route consent that its thumbnail lacked.
+  useFocusEffect(retryMissingThumbnails);
 
   const openDetails = (workoutId: string) => navigation.navigate('WorkoutDetail', { workoutId });
   const exportRun = (workoutId: string) =>
@@ -38,6 +42,7 @@ export function RunList({ runs, header, placeholder, onRefresh, onSwipeStart }: 
 
   const refreshRuns = async () => {
     setIsRefreshing(true);
+    retryMissingThumbnails();
     await onRefresh();
     setIsRefreshing(false);
   };

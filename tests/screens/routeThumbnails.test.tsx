@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'd3-array';
+
+import { createFixedRuns, createSpreadRuns } from '@/dev/samples/sampleSets';
+import { createTestServices } from '@/tests/support/createTestServices';
+import { advanceTime, getRowIds, pressButton } from '@/tests/support/homeScreens';
+import { renderApp, returnToForeground } from '@/tests/support/renderApp';
+
+const NOW = new Date('2027-01-31T20:00');
+const MANY_RUNS = createSpreadRuns(300, new Date('2027-01-01T00:00'), 31);
+
+async function launchWith(runs, readRoute) {
+  const services = createTestServices({ runs });
+  const getRoute = jest.spyOn(services.health, 'getRoute');
+  if (readRoute) getRoute.mockImplementation(readRoute);
+  const requestRouteAccess = jest.spyOn(services.health, 'requestRouteAccess');
+  await renderApp(services);
+  await screen.findByTestId('period-summary');
+  await advanceTime(1000);
+  return { getRoute, requestRouteAccess };
+}
+
+const readNoRoute = async () => null;
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+
+test('each run with a route gets a thumbnail, without a prompt', async () => {
+  const { requestRouteAccess } = await launchWith(createFixedRuns(NOW));
+
+  expect(screen.getAllByTestId('route-thumbnail')).toHaveLength(3);
+  expect(requestRouteAccess).not.toHaveBeenCalled();
+});
+
+test('only the rendered rows of a long list read their route', async () => {
+  const { getRoute } = await launchWith(MANY_RUNS, readNoRoute);
+
+  expect(getRowIds().length).toBeLessThan(20);
+  expect(getRoute.mock.calls.flat().sort()).toEqual(getRowIds().sort());
+});
+
+test('rows that scroll past quickly read nothing', async () => {
+  const { getRoute } = await launchWith(MANY_RUNS, readNoRoute);
+  getRoute.mockClear();
+
+  for (const y of range(1000, 11_000, 1000)) {
+    fireEvent.scroll(screen.getByTestId('run-list'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y },
+        contentSize: { width: 390, height: 30_000 },
+        layoutMeasurement: { width: 390, height: 844 },
+      },
+    });
+    await advanceTime(50);
+  }
+  await advanceTime(1000);
+
+  expect(getRoute.mock.calls.length).toBeGreaterThan(0);
+  expect(getRoute.mock.calls.length).toBeLessThan(30);
+});
+
+test('a return to the foreground reads no route again', async () => {
+  const { getRoute } = await launchWith(createFixedRuns(NOW));
+  getRoute.mockClear();
+
+  await advanceTime(120_000);
+  await returnToForeground();
+  await advanceTime(1000);
+
+  expect(getRoute).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['lacked consent', readNoRoute],
+  ['failed', () => Promise.reject(new Error('Read failed'))],
+])('a thumbnail that %s is read again on return from another screen', async (_cause, readRoute) => {
+  const { getRoute } = await launchWith(createFixedRuns(NOW), readRoute);
+  getRoute.mockRestore();
+
+  await pressButton('Settings');
+  await pressButton('Back');
+
+  expect(await screen.findAllByTestId('route-thumbnail')).not.toHaveLength(0);
+});
