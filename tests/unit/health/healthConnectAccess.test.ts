@@ -14,7 +14,7 @@ import { listYear } from '@/tests/support/healthRunTimes';
 
 jest.mock('react-native-health-connect', () => ({
   ...jest.requireActual('react-native-health-connect'),
-  ...require('@/tests/support/healthConnectStandIn').native,
+  ...jest.requireActual('@/tests/support/healthConnectStandIn').native,
 }));
 
 let health;

@@ -22,7 +22,7 @@ import {
 
 jest.mock('react-native-health-connect', () => ({
   ...jest.requireActual('react-native-health-connect'),
-  ...require('@/tests/support/healthConnectStandIn').native,
+  ...jest.requireActual('@/tests/support/healthConnectStandIn').native,
 }));
 
 let health;

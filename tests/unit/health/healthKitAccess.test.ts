@@ -14,7 +14,7 @@ import { advanceCacheClock, listYear } from '@/tests/support/healthRunTimes';
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
-  ...require('@/tests/support/healthKitStandIn').native,
+  ...jest.requireActual('@/tests/support/healthKitStandIn').native,
 }));
 
 let health;

@@ -12,7 +12,7 @@ import { getDate, getRange, getTimestamp, listYear } from '@/tests/support/healt
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
-  ...require('@/tests/support/healthKitStandIn').native,
+  ...jest.requireActual('@/tests/support/healthKitStandIn').native,
 }));
 
 let health;
