@@ -16,6 +16,14 @@ const createServices = (...plans) =>
 const storeSettings = ({ storage }, changes) =>
   saveSettings(storage, { ...createDefaultSettings('km'), ...changes });
 
+/** react-query delivers the results of immediate reads in a timer. */
+const flushQueries = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
+async function waitForDetail() {
+  await screen.findByText('Details');
+  await flushQueries();
+}
+
 async function findRow(services) {
   await renderApp(services);
   return screen.findByTestId(/^run-row-/);
@@ -23,7 +31,7 @@ async function findRow(services) {
 
 async function openDetail(services = createServices(FIXED_PLANS.fiveKm)) {
   fireEvent(await findRow(services), 'longPress');
-  await screen.findByText('Details');
+  await waitForDetail();
   return services;
 }
 
@@ -138,7 +146,7 @@ describe('states', () => {
     fireEvent(row, 'longPress');
 
     expect(screen.getByLabelText('Loading run')).toBeOnTheScreen();
-    await screen.findByText('Details');
+    await waitForDetail();
   });
 
   it('loads the run on Retry once a locked store is unlocked', async () => {
@@ -150,8 +158,9 @@ describe('states', () => {
 
     services.health.state.failure = null;
     fireEvent.press(screen.getByLabelText('Retry'));
+    await waitForDetail();
 
-    expect(await screen.findByText('Splits')).toBeOnTheScreen();
+    expect(screen.getByText('Splits')).toBeOnTheScreen();
   });
 
   it('reports a run that is deleted while it is open', async () => {
@@ -168,7 +177,7 @@ describe('states', () => {
 
     health.state.failure = 'locked';
     await returnToForeground();
-    await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+    await flushQueries();
 
     expect(screen.getByText('Splits')).toBeOnTheScreen();
   });
@@ -181,6 +190,7 @@ describe('making a card', () => {
     fireEvent.press(screen.getByLabelText('Make a card'));
 
     expect(await screen.findByLabelText('Save')).toBeOnTheScreen();
+    await flushQueries();
     expect(card.pickPhoto).toHaveBeenCalledTimes(1);
   });
 
@@ -188,10 +198,19 @@ describe('making a card', () => {
     const services = createServices(FIXED_PLANS.fiveKm);
     fireEvent.press(await findRow(services));
     fireEvent.press(await screen.findByLabelText('Workout details'));
+    await waitForDetail();
 
     fireEvent.press(await screen.findByLabelText('Make a card'));
 
     expect(await screen.findByLabelText('Save')).toBeOnTheScreen();
     expect(services.card.pickPhoto).toHaveBeenCalledTimes(1);
   });
+});
+
+it('opens the report of the run on Export PDF', async () => {
+  await openDetail();
+
+  fireEvent.press(screen.getByLabelText('Export PDF'));
+
+  expect(await screen.findByText(/5\.00 km · \d pages?/)).toBeOnTheScreen();
 });

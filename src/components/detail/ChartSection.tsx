@@ -1,55 +1,15 @@
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-
-import { colors, spacing } from '@/constants/theme';
-import { ChartCursor } from '@/src/components/charts/ChartCursor';
-import { ChartPlot } from '@/src/components/charts/ChartPlot';
-import type { ChartKind } from '@/src/features/charts/chartAxes';
 import { createChartGeometry } from '@/src/features/charts/chartGeometry';
-import { describeChart, findNearestIndex, getReadout } from '@/src/features/charts/chartReadout';
 import type { RunChart } from '@/src/features/charts/runCharts';
 import type { DistanceUnit } from '@/src/types/settings';
 
-import { ChartReadout } from './ChartReadout';
-import { DetailSection } from './DetailSection';
-import { useChartScrubber } from './useChartScrubber';
+import { InteractiveChart, Y_AXIS_WIDTH } from './InteractiveChart';
 import { useSectionWidth } from './useSectionWidth';
 
-const CHART_COLORS: Record<ChartKind, string> = {
-  pace: colors.accent,
-  heartRate: colors.heartRate,
-  elevation: colors.elevation,
-};
-
 const PLOT_HEIGHT = 112;
-const Y_AXIS_WIDTH = 36;
-const X_AXIS_HEIGHT = 20;
 
+/** Builds the geometry outside the component that holds the touch state, so a drag reuses it. */
 export function ChartSection({ chart, unit }: { chart: RunChart; unit: DistanceUnit }) {
   const size = { width: useSectionWidth() - Y_AXIS_WIDTH, height: PLOT_HEIGHT };
-  const { gesture, touchX } = useChartScrubber();
-  const color = CHART_COLORS[chart.kind];
   const geometry = createChartGeometry({ ...chart, unit, size });
-  const index = touchX === null ? null : findNearestIndex(geometry.points, touchX);
-
-  return (
-    <DetailSection
-      title={chart.title}
-      summary={chart.summary}
-      headerOverlay={
-        index !== null && <ChartReadout readout={getReadout(chart, index, unit)} color={color} />
-      }
-    >
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View accessible role="img" aria-label={describeChart(chart, unit)} style={styles.plot}>
-          <ChartPlot geometry={geometry} size={size} color={color} />
-          {index !== null && <ChartCursor point={geometry.points[index]} color={color} />}
-        </View>
-      </GestureDetector>
-    </DetailSection>
-  );
+  return <InteractiveChart chart={chart} unit={unit} geometry={geometry} size={size} />;
 }
-
-const styles = StyleSheet.create({
-  plot: { marginTop: spacing.xs, marginLeft: Y_AXIS_WIDTH, marginBottom: X_AXIS_HEIGHT },
-});
