@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useDialog } from '@/src/contexts/dialogContext';
 import { useServices } from '@/src/contexts/servicesContext';
-import type { Card } from '@/src/types/card';
+import type { Card, CardLayout } from '@/src/types/card';
 import type { ExportedFile } from '@/src/types/services';
 
 import { useCardCapture } from './useCardCapture';
@@ -10,6 +10,9 @@ import { useToast } from './useToast';
 
 export type ExportKind = 'photo' | 'sticker';
 export type ExportAction = 'save' | 'share' | 'copy';
+
+/** A small photo can be saved in less time than a double tap takes. */
+const DOUBLE_TAP_MS = 600;
 
 const FAILURE_MESSAGES: Record<ExportAction, string> = {
   save: 'The image could not be saved. Check your free space and try again.',
@@ -25,6 +28,7 @@ export function useCardExport() {
   const showToast = useToast();
   const [isExporting, setIsExporting] = useState(false);
   const isLocked = useRef(false);
+  const lastSave = useRef<{ layout: CardLayout; kind: ExportKind; startTime: number }>(null);
 
   const shareImage = async (file: ExportedFile) => {
     await system.shareFile(file);
@@ -65,15 +69,23 @@ export function useCardExport() {
     return false;
   };
 
+  const isDoubleTap = ({ layout }: Card, kind: ExportKind) =>
+    lastSave.current?.layout === layout &&
+    lastSave.current.kind === kind &&
+    Date.now() - lastSave.current.startTime < DOUBLE_TAP_MS;
+
   /** Resolves with whether the image left the app. Never rejects, and ignores a call while busy. */
   const exportCard = async (card: Card, kind: ExportKind, action: ExportAction) => {
-    if (isLocked.current) return false;
+    if (isLocked.current || (action === 'save' && isDoubleTap(card, kind))) return false;
+    const startTime = Date.now();
     isLocked.current = true;
     setIsExporting(true);
     const isExported = await runExport(card, kind, action).catch(() => {
       showToast(FAILURE_MESSAGES[action], 'error');
       return false;
     });
+    if (isExported && action === 'save')
+      lastSave.current = { layout: card.layout, kind, startTime };
     isLocked.current = false;
     setIsExporting(false);
     return isExported;

@@ -1,6 +1,7 @@
 import { colord } from 'colord';
 import { StyleSheet, View } from 'react-native';
 
+import { CORNER_RADIUS } from '@/src/features/card/blocks/blockDrawing';
 import { drawBlock } from '@/src/features/card/blocks/drawBlock';
 import type { CardBlock, CardScene } from '@/src/types/card';
 
@@ -13,8 +14,6 @@ type CardBlockViewProps = {
   /** Layout points per card point. */
   pointSize: number;
 };
-
-const CORNER_RADIUS = 8;
 
 /** Draws a block at its measured size, with no transform. The parent positions it. */
 export function CardBlockView({ block, scene, pointSize }: CardBlockViewProps) {

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { blockStyleSchema } from '@/src/features/settings/settingsRecord';
-import type { CardBlock, CardLayout, CardPhoto, CustomTemplate } from '@/src/types/card';
+import type { CardBlock, CardLayout, CustomTemplate } from '@/src/types/card';
 
 import { MAX_BLOCK_SCALE, MIN_BLOCK_SCALE } from './blockGeometry';
 import { MAX_CAPTION_LENGTH } from './caption';
@@ -13,8 +13,12 @@ const createRangeSchema = (min: number, max: number) => z.number().check(z.gte(m
 
 const fractionSchema = createRangeSchema(0, 1);
 const lengthSchema = z.number().check(z.positive());
-const sizeSchema = z.object({ width: lengthSchema, height: lengthSchema });
-const rectSchema = z.extend(sizeSchema, { x: z.number(), y: z.number() });
+const rectSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: lengthSchema,
+  height: lengthSchema,
+});
 const dimmingAreaSchema = z.enum(['full', 'bottom', 'left']);
 
 const blockSchema = z.extend(blockStyleSchema, {
@@ -42,10 +46,6 @@ export const cardLayoutSchema = z.object({
   dimmingArea: z._default(dimmingAreaSchema, EMPTY_LAYOUT.dimmingArea),
   caption: z._default(z.string().check(z.maxLength(MAX_CAPTION_LENGTH)), EMPTY_LAYOUT.caption),
 }) satisfies z.ZodMiniType<CardLayout>;
-
-export const cardPhotoSchema = z.extend(sizeSchema, {
-  fileName: z.string(),
-}) satisfies z.ZodMiniType<CardPhoto>;
 
 export const customTemplateSchema = z.object({
   contentArea: rectSchema,

@@ -43,6 +43,10 @@ export function containsRect(outer: Rect, inner: Rect): boolean {
   );
 }
 
+export function areRectsEqual(first: Rect, second: Rect): boolean {
+  return containsRect(first, second) && containsRect(second, first);
+}
+
 export function expandRect({ x, y, width, height }: Rect, margin: number): Rect {
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }

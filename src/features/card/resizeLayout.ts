@@ -6,7 +6,7 @@ import { clampBlock, getBlockFrame } from './blockGeometry';
 import { DEFAULT_CROP } from './cardCrop';
 import { getVisibleBlocks } from './cardMetrics';
 import { createCardScene } from './cardScene';
-import { containsRect } from './rects';
+import { areRectsEqual } from './rects';
 import { applyTemplate } from './templates/applyTemplate';
 import { CARD_TEMPLATES } from './templates/cardTemplates';
 import { applyCustomTemplate, createCustomTemplate } from './templates/customTemplate';
@@ -28,10 +28,7 @@ function haveSameFrames(first: CardBlock[], second: CardBlock[], scene: CardScen
   const [firstFrames, secondFrames] = [getFrames(first), getFrames(second)];
   return (
     firstFrames.length === secondFrames.length &&
-    firstFrames.every(
-      (frame, index) =>
-        containsRect(frame, secondFrames[index]) && containsRect(secondFrames[index], frame),
-    )
+    firstFrames.every((frame, index) => areRectsEqual(frame, secondFrames[index]))
   );
 }
 

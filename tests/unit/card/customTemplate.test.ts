@@ -74,7 +74,7 @@ test('keeps a block at the corner that it was in', () => {
   expect(findBlock(layout.blocks, 'route').x * scene.size.width).toBeCloseTo(1440 - 16);
 });
 
-test('stays inside the card for any run, photo and format', () => {
+test('stays inside the card and free of overlap for any run, photo and format', () => {
   const optionsArbitrary = fc
     .tuple(cardOptionsArbitrary, fc.constantFrom(...CARD_FORMATS))
     .map(([options, format]) => ({ ...options, format }));
@@ -89,7 +89,9 @@ test('stays inside the card for any run, photo and format', () => {
         const designed = applyTemplate(design, source.layout, source.scene);
         const { layout, scene } = applyToCard(createCustomTemplate(designed, source.scene), to);
         const frames = getVisibleFrames(layout.blocks, scene);
-        return frames.every((frame) => containsRect(getCardRect(scene), frame));
+        return (
+          !hasOverlap(frames) && frames.every((frame) => containsRect(getCardRect(scene), frame))
+        );
       },
     ),
     PROPERTY_OPTIONS,

@@ -78,6 +78,21 @@ test('ignores a second tap during an export', async () => {
   expect(services.card.captureView).toHaveBeenCalledTimes(1);
 });
 
+test('ignores the second tap of a double tap when the export was faster', async () => {
+  await startExport(services);
+  await pressButton('Export');
+
+  expect(services.card.saveToLibrary).toHaveBeenCalledTimes(1);
+});
+
+test('saves the same card again on a later tap', async () => {
+  await startExport(services);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await pressButton('Export');
+
+  expect(services.card.saveToLibrary).toHaveBeenCalledTimes(2);
+});
+
 test('shares without asking for save access', async () => {
   await startExport(services, { action: 'share' });
 
@@ -98,7 +113,6 @@ describe('with save access refused', () => {
   test('offers to share the same image', async () => {
     await startExport(services);
     await pressButton('Share instead');
-    await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(services.system.shareFile.mock.calls).toEqual(services.card.saveToLibrary.mock.calls);
   });

@@ -33,6 +33,7 @@ export type BlockDrawing = {
 export type BlockOptions = { align: BlockAlign; minWidth: number; isPanel: boolean };
 
 export const BLOCK_PADDING = 8;
+export const CORNER_RADIUS = 8;
 
 export const LABEL_STYLE: CardTextStyle = { font: 'bodyStrong', fontSize: 8.5, letterSpacing: 1 };
 

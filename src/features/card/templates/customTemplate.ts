@@ -1,5 +1,6 @@
-import { range } from 'd3-array';
+import { cross, range } from 'd3-array';
 
+import { autoArrange } from '@/src/features/card/autoArrange';
 import {
   clampBlock,
   getBlockFrame,
@@ -12,26 +13,28 @@ import {
 import { ALIGN_FRACTIONS } from '@/src/features/card/blocks/blockDrawing';
 import { getVisibleBlocks, hasMetricValue } from '@/src/features/card/cardMetrics';
 import {
+  areRectsEqual,
   clamp,
   containsRect,
   doRectsOverlap,
   expandRect,
   getBoundingRect,
+  hasOverlap,
   TOLERANCE,
 } from '@/src/features/card/rects';
 import type { BlockSlot, CardBlock, CardLayout, CardScene, CustomTemplate } from '@/src/types/card';
 import type { Rect } from '@/src/types/geometry';
 
 /** Blocks up to this far apart, in card points, move together when the card changes shape. */
-const CLUSTER_DISTANCE = 24;
+const CLUSTER_DISTANCES = [24, 100];
 /** Factors on all sizes of a template, tried in this order until it fits. */
-const SHRINK_FACTORS = range(100, 20, -2).map((percent) => percent / 100);
+const SHRINK_FACTORS = range(100, 30, -2).map((percent) => percent / 100);
 
 const getBounds = (slots: BlockSlot[]) => getBoundingRect(slots.map(({ frame }) => frame));
 
-function clusterSlots(slots: BlockSlot[]): BlockSlot[][] {
+function clusterSlots(slots: BlockSlot[], distance: number): BlockSlot[][] {
   return slots.reduce<BlockSlot[][]>((clusters, slot) => {
-    const surroundings = expandRect(slot.frame, CLUSTER_DISTANCE);
+    const surroundings = expandRect(slot.frame, distance);
     const isNear = (cluster: BlockSlot[]) =>
       cluster.some(({ frame }) => doRectsOverlap(frame, surroundings));
     return [
@@ -64,28 +67,25 @@ function moveCluster(cluster: BlockSlot[], fromArea: Rect, toArea: Rect, factor:
   }));
 }
 
-/** Maps the slots to the scene's shape, at the largest size at which no two clusters collide. */
-function fitSlots(template: CustomTemplate, scene: CardScene): BlockSlot[] {
-  const isSameShape =
-    containsRect(template.contentArea, scene.contentArea) &&
-    containsRect(scene.contentArea, template.contentArea);
-  if (isSameShape) return template.slots;
+function doClustersFit(clusters: BlockSlot[][], area: Rect): boolean {
+  return clusters.every((cluster, index) => {
+    const laterSlots = clusters.slice(index + 1).flat();
+    const isClear = ({ frame }: BlockSlot) =>
+      laterSlots.every((other) => !doRectsOverlap(frame, other.frame));
+    return containsRect(area, getBounds(cluster)) && cluster.every(isClear);
+  });
+}
 
-  const clusters = clusterSlots(template.slots);
-  const moveClusters = (factor: number) =>
-    clusters.map((cluster) =>
-      moveCluster(cluster, template.contentArea, scene.contentArea, factor),
-    );
-  const fitsCard = (factor: number) =>
-    moveClusters(factor).every(
-      (cluster, index, movedClusters) =>
-        containsRect(scene.contentArea, getBounds(cluster)) &&
-        movedClusters
-          .slice(index + 1)
-          .flat()
-          .every((other) => cluster.every(({ frame }) => !doRectsOverlap(frame, other.frame))),
-    );
-  return moveClusters(SHRINK_FACTORS.find(fitsCard) ?? MIN_BLOCK_SCALE).flat();
+/** Maps the slots to `toArea`, at the largest size at which no two clusters collide. */
+function fitSlots(slots: BlockSlot[], fromArea: Rect, toArea: Rect): BlockSlot[] {
+  if (areRectsEqual(fromArea, toArea)) return slots;
+
+  const clusterings = CLUSTER_DISTANCES.map((distance) => clusterSlots(slots, distance));
+  for (const [factor, clusters] of cross(SHRINK_FACTORS, clusterings)) {
+    const moved = clusters.map((cluster) => moveCluster(cluster, fromArea, toArea, factor));
+    if (doClustersFit(moved, toArea)) return moved.flat();
+  }
+  return slots;
 }
 
 function alignInFrame(block: CardBlock, frame: Rect, scene: CardScene): CardBlock {
@@ -133,7 +133,10 @@ export function createCustomTemplate(layout: CardLayout, scene: CardScene): Cust
   };
 }
 
-/** Shows the template's blocks that have a value in `scene`, and hides the others. */
+/**
+ * Shows the template's blocks that have a value in `scene`, and hides the others. Blocks that would
+ * collide even at their smallest scale are auto-arranged.
+ */
 export function applyCustomTemplate(
   template: CustomTemplate,
   layout: CardLayout,
@@ -144,12 +147,16 @@ export function applyCustomTemplate(
     const isShown = target && hasMetricValue(block.metric, scene);
     return isShown ? [{ block: { ...block, id: target.id }, frame }] : [];
   });
+  const filled = fillSlots(fitSlots(slots, template.contentArea, scene.contentArea), scene);
+  const hasNewOverlap =
+    !hasOverlap(slots.map(({ frame }) => frame)) &&
+    hasOverlap(filled.map((block) => getBlockFrame(block, scene)));
   const hiddenBlocks = layout.blocks.map((block) =>
     clampBlock({ ...block, visible: false }, scene),
   );
   return {
     ...layout,
-    blocks: replaceBlocks(hiddenBlocks, fillSlots(fitSlots({ ...template, slots }, scene), scene)),
+    blocks: replaceBlocks(hiddenBlocks, hasNewOverlap ? autoArrange(filled, scene) : filled),
     dimming: template.dimming,
     dimmingArea: template.dimmingArea,
   };
