@@ -203,6 +203,7 @@ describe('making a card', () => {
     fireEvent.press(await screen.findByLabelText('Make a card'));
 
     expect(await screen.findByLabelText('Save')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Export PDF', { includeHiddenElements: true })).toBeNull();
     expect(services.card.pickPhoto).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { projectRoute } from '@/src/features/charts/routeProjection';
 import type { RouteShape } from '@/src/types/analysis';
@@ -10,16 +10,11 @@ type RouteLineProps = {
   size: Size;
   color: string;
   strokeWidth?: number;
-  hasStartDot?: boolean;
 };
 
-/** Radius of the start dot in stroke widths. */
-const START_DOT_RADIUS = 1.5;
-
 /** The plain route, as large as fits in `size`. It is decorative: the caller supplies any label. */
-export function RouteLine({ route, size, color, strokeWidth = 2, hasStartDot }: RouteLineProps) {
-  const dotRadius = START_DOT_RADIUS * strokeWidth;
-  const { path, start } = projectRoute(route, size, hasStartDot ? dotRadius : strokeWidth);
+export function RouteLine({ route, size, color, strokeWidth = 2 }: RouteLineProps) {
+  const { path } = projectRoute(route, size, strokeWidth);
 
   return (
     <View aria-hidden style={size}>
@@ -32,7 +27,6 @@ export function RouteLine({ route, size, color, strokeWidth = 2, hasStartDot }: 
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        {hasStartDot && <Circle cx={start.x} cy={start.y} r={dotRadius} fill={color} />}
       </Svg>
     </View>
   );

@@ -6,7 +6,7 @@ import { createMapServices } from '@/src/services/maps/createMapServices';
 import { buildRouteShape } from '@/tests/support/buildRouteShape';
 import { nativeMap } from '@/tests/support/mockReactNativeMaps';
 
-jest.mock('react-native-maps', () => require('@/tests/support/mockReactNativeMaps'));
+jest.mock('react-native-maps', () => jest.requireActual('@/tests/support/mockReactNativeMaps'));
 jest.mock('expo-constants', () => ({ expoConfig: null }));
 
 const PAUSED_ROUTE = buildRouteShape(

@@ -5,7 +5,7 @@ import { MapMemoryError } from '@/src/features/maps/mapMemoryError';
 import { createMapSnapshot } from '@/src/services/maps/createMapSnapshot';
 import { nativeMap } from '@/tests/support/mockReactNativeMaps';
 
-jest.mock('react-native-maps', () => require('@/tests/support/mockReactNativeMaps'));
+jest.mock('react-native-maps', () => jest.requireActual('@/tests/support/mockReactNativeMaps'));
 
 const BOUNDS = { north: 52.5, south: 52, east: 14, west: 13 };
 const SIZE = { width: 1200, height: 600 };
