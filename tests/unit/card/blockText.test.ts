@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { TextDecoder } from 'node:util';
 
 import fc from 'fast-check';
-import { create } from 'fontkit';
 
 import { ALIGN_FRACTIONS } from '@/src/features/card/blocks/blockDrawing';
 import { drawBlock } from '@/src/features/card/blocks/drawBlock';
@@ -15,6 +15,10 @@ import {
   LONG_CONTENT,
   PROPERTY_OPTIONS,
 } from '@/tests/support/buildCard';
+
+// fontkit loads with encodings that Expo's TextDecoder lacks.
+global.TextDecoder = TextDecoder;
+const { create } = jest.requireActual('fontkit');
 
 const readFont = (name) => create(readFileSync(`node_modules/@expo-google-fonts/${name}.ttf`));
 
