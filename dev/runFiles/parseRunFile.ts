@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod/mini';
 
 import { MAX_DISTANCE_M } from '@/src/features/analysis/distanceCurve';
@@ -6,7 +7,14 @@ import type { RunRecording } from '@/src/types/workout';
 
 const nullableNumber = z.nullable(z.number());
 const total = z.nullable(z.number().check(z.gte(0)));
-const dateTime = z.iso.datetime({ offset: true });
+const DATE_TIME_ERROR = 'Expected an ISO 8601 time with a zone, such as 2027-01-10T07:00:00Z';
+const dateTime = z.pipe(
+  z.string().check(z.regex(/:[\d.]+(Z|[+-][\d:]+)$/, DATE_TIME_ERROR)),
+  z.pipe(
+    z.transform((text: string) => parseISO(text).getTime()),
+    z.number(DATE_TIME_ERROR),
+  ),
+);
 
 const runFileSchema = z
   .object({
@@ -39,7 +47,7 @@ const runFileSchema = z
     ),
   })
   .check(
-    z.refine(({ start, end }) => !(Date.parse(end) < Date.parse(start)), {
+    z.refine(({ start, end }) => start <= end, {
       path: ['end'],
       error: 'Must not be before start',
     }),
@@ -56,9 +64,9 @@ function validateRunFile(json: unknown) {
 /** Converts the JSON value of a run file. `start` moves the run to another time. */
 export function parseRunFile(json: unknown, id: string, start?: Date): RunRecording {
   const file = validateRunFile(json);
-  const startTimestamp = start?.getTime() ?? Date.parse(file.start);
+  const startTimestamp = start?.getTime() ?? file.start;
   const toTimestamp = (offsetSec: number) => startTimestamp + offsetSec * 1000;
-  const endTimestamp = startTimestamp + Date.parse(file.end) - Date.parse(file.start);
+  const endTimestamp = startTimestamp + file.end - file.start;
   const stages = file.stages.map(([from, to, kind]) => ({
     start: toTimestamp(from),
     end: toTimestamp(to),

@@ -5,6 +5,8 @@ import type { Track } from './track';
 const MIN_ALTITUDE_M = -500;
 const MAX_ALTITUDE_M = 9000;
 const ALTITUDE_LIMIT: ChangeLimit = { maxRate: 1, tolerance: 6 };
+/** A smaller lasting jump is a lagging altimeter that catches up with a real climb. */
+const MIN_RECALIBRATION_M = 15;
 
 /** Returns metres by active second, without missing altitudes, outliers and jumps. */
 export function cleanAltitudes({ points, timesSec }: Track): Curve {
@@ -24,7 +26,8 @@ export function cleanAltitudes({ points, timesSec }: Track): Curve {
   for (let index = spans.length - 2; index >= 0; index--) {
     const { first, last } = spans[index];
     const next = spans[index + 1];
-    if (next.isAfterJump) offsetM = ys[next.first] - ys[last];
+    const jumpM = ys[next.first] - (ys[last] + offsetM);
+    if (next.isAfterJump && Math.abs(jumpM) > MIN_RECALIBRATION_M) offsetM += jumpM;
     if (offsetM !== 0) for (let sample = first; sample <= last; sample++) ys[sample] += offsetM;
   }
   return { xs: selectSpans(xs, spans), ys: selectSpans(ys, spans) };

@@ -5,11 +5,12 @@ import type { DistanceUnit } from '@/src/types/settings';
 import type { RunRecording } from '@/src/types/workout';
 
 import { cleanAltitudes } from './altitudes';
+import { resampleCurve } from './curve';
 import { createDistanceCurve, getTotalDistanceM } from './distanceCurve';
 import { cleanDistanceSamples } from './distanceSamples';
 import { createElevationProfile, getElevationGainM, getElevationLossM } from './elevation';
 import { findFastestEfforts } from './fastestEfforts';
-import { cleanHeartRate, getMeanHeartRate } from './heartRate';
+import { cleanHeartRate } from './heartRate';
 import { createPaceCurve } from './pace';
 import { createMarkedRoute } from './routeShape';
 import { createRunTimeline } from './runTimeline';
@@ -17,6 +18,7 @@ import { createPaceSeries, createSampleSeries } from './series';
 import { createSplits } from './splits';
 import { createStages } from './stages';
 import { cleanDynamics, cleanWorkout } from './storedValues';
+import { getTimeWeightedMean } from './timeWeightedMean';
 import { cleanRoute } from './track';
 import { measureTrack } from './trackDistance';
 
@@ -33,6 +35,7 @@ export function analyzeRun(recording: RunRecording, unit: DistanceUnit): RunAnal
     durationSec,
   };
   const distance = createDistanceCurve(distanceSources);
+  const steps = distance && resampleCurve(distance);
   const heartRate = cleanHeartRate(recording.heartRate, timeline);
   const elevation = createElevationProfile(cleanAltitudes(track));
   const elevationGainM = stored.elevationGainM ?? (elevation && getElevationGainM(elevation));
@@ -43,7 +46,7 @@ export function analyzeRun(recording: RunRecording, unit: DistanceUnit): RunAnal
       ...stored,
       durationSec,
       distanceM: getTotalDistanceM(distanceSources) || stored.distanceM,
-      avgHeartRate: stored.avgHeartRate ?? getMeanHeartRate(heartRate, 0, durationSec),
+      avgHeartRate: stored.avgHeartRate ?? getTimeWeightedMean(heartRate, 0, durationSec),
       elevationGainM,
       hasIntervals: stages.length > 0,
     },
@@ -52,12 +55,12 @@ export function analyzeRun(recording: RunRecording, unit: DistanceUnit): RunAnal
     splits: distance ? createSplits({ distance, heartRate, elevation }, unit) : [],
     elevationLossM: elevation && getElevationLossM(elevation, elevationGainM ?? 0),
     maxHeartRate: max(heartRate.ys) ?? null,
-    paceSeries: distance && createPaceSeries(createPaceCurve(distance)),
+    paceSeries: steps && createPaceSeries(createPaceCurve(steps)),
     // A distance axis would hide the rests of an interval workout.
     heartRateSeries: createSampleSeries(heartRate, stages.length > 0 ? null : distance),
     elevationSeries: elevation && createSampleSeries(elevation, distance),
     stages,
     dynamics: cleanDynamics(recording.dynamics),
-    fastestEfforts: distance ? findFastestEfforts(distance) : [],
+    fastestEfforts: distance && steps ? findFastestEfforts(distance, steps) : [],
   };
 }

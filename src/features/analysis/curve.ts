@@ -60,6 +60,11 @@ export function resampleCurve(curve: Curve): Curve {
   return { xs, ys };
 }
 
+/** Removes the rounding noise of smoothing, so that a constant value stays constant. */
+export function roundToHundredths(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
 export function getLast<Item>(items: Item[]): Item {
   return items[items.length - 1];
 }

@@ -1,6 +1,6 @@
 import type { DistanceSample } from '@/src/types/workout';
 
-import { createInterpolator, getLast, type Curve } from './curve';
+import { createInterpolator, type Curve } from './curve';
 import { findInlierSpans } from './outliers';
 import { sortSamples, type Timeline } from './timeline';
 import { MOVEMENT_LIMIT } from './track';
@@ -11,17 +11,18 @@ export function cleanDistanceSamples(samples: DistanceSample[], timeline: Timeli
   const sorted = sortSamples(
     samples.filter(
       ({ timestamp, cumulativeM }) =>
-        timestamp > start && timestamp <= end && cumulativeM >= 0 && cumulativeM < Infinity,
+        timestamp > start && timestamp <= end && cumulativeM > 0 && cumulativeM < Infinity,
     ),
   );
   const getActiveSec = createInterpolator(timeline.clock);
   const timesSec = sorted.map(({ timestamp }) => getActiveSec(timestamp));
   const distancesM = sorted.map(({ cumulativeM }) => cumulativeM);
-  const spans = findInlierSpans(
-    timesSec,
-    (from, to) => distancesM[to] - distancesM[from],
-    MOVEMENT_LIMIT,
-  );
+  const measureChange = (from: number, to: number) => {
+    const changeM = distancesM[to] - distancesM[from];
+    // A decrease to almost zero is a small jump: the counter has restarted.
+    return changeM >= 0 ? changeM : Math.max(changeM, -distancesM[to]);
+  };
+  const spans = findInlierSpans(timesSec, measureChange, MOVEMENT_LIMIT);
 
   const xs: number[] = [];
   const ys: number[] = [];
@@ -40,5 +41,5 @@ export function cleanDistanceSamples(samples: DistanceSample[], timeline: Timeli
       ys.push(previousM);
     }
   }
-  return getLast(ys) > 0 ? { xs, ys } : { xs: [], ys: [] };
+  return { xs, ys };
 }

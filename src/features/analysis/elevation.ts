@@ -1,6 +1,6 @@
 import { bisectCenter, pairs, sum } from 'd3-array';
 
-import { createStepTimes, getLast, interpolate, type Curve } from './curve';
+import { createStepTimes, getLast, interpolate, roundToHundredths, type Curve } from './curve';
 
 /** Lightly smoothed metres by active second. */
 export type ElevationProfile = Curve & {
@@ -17,19 +17,28 @@ const CLIMB_THRESHOLD_M = 1;
 /** The altitude is unknown at a time further than this from every recorded altitude. */
 const MAX_SAMPLE_OFFSET_SEC = 60;
 
-/** Returns the area under `curve` up to each of the ascending `timesSec`, which lie within it. */
+/** Returns the area under `curve` up to each of `timesSec`, which divide its extent. */
 function integrate({ xs, ys }: Curve, timesSec: number[]): number[] {
-  let area = 0;
-  let index = 0;
-  return timesSec.map((timeSec) => {
-    for (; xs[index + 1] < timeSec; index++) {
-      area += ((xs[index + 1] - xs[index]) * (ys[index] + ys[index + 1])) / 2;
+  const areas = [0];
+  let doubleArea = 0;
+  let previousX = xs[0];
+  let previousY = ys[0];
+  let timeSec = timesSec[1];
+  const pointCount = xs.length;
+  for (let index = 1; index < pointCount; index++) {
+    const x = xs[index];
+    const y = ys[index];
+    while (timeSec <= x) {
+      const elapsedSec = timeSec - previousX;
+      const rise = ((y - previousY) * elapsedSec) / (x - previousX);
+      areas.push((doubleArea + elapsedSec * (2 * previousY + rise)) / 2);
+      timeSec = timesSec[areas.length];
     }
-    const elapsedSec = timeSec - xs[index];
-    if (elapsedSec === 0) return area;
-    const slope = (ys[index + 1] - ys[index]) / (xs[index + 1] - xs[index]);
-    return area + elapsedSec * (ys[index] + (slope * elapsedSec) / 2);
-  });
+    doubleArea += (x - previousX) * (previousY + y);
+    previousX = x;
+    previousY = y;
+  }
+  return areas;
 }
 
 /** Returns the time-weighted moving average of the function whose integral is given. */
@@ -100,5 +109,8 @@ export function getElevationChangeM(
     Math.abs(sampleTimesSec[bisectCenter(sampleTimesSec, timeSec)] - timeSec) <=
     MAX_SAMPLE_OFFSET_SEC;
   if (!isKnown(fromSec) || !isKnown(toSec)) return null;
-  return interpolate(profile, toSec) - interpolate(profile, fromSec);
+  return (
+    roundToHundredths(interpolate(profile, toSec)) -
+    roundToHundredths(interpolate(profile, fromSec))
+  );
 }

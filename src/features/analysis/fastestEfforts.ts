@@ -1,9 +1,9 @@
-import { min, pairs, range } from 'd3-array';
+import { min, range } from 'd3-array';
 
 import type { FastestEffort } from '@/src/types/analysis';
 import { METERS_PER_UNIT } from '@/src/utils/units';
 
-import { getLast, interpolate, invertCurve, resampleCurve, type Curve } from './curve';
+import { getLast, interpolate, invertCurve, type Curve } from './curve';
 
 const EFFORTS: Pick<FastestEffort, 'name' | 'distanceM'>[] = [
   { name: '1 km', distanceM: 1000 },
@@ -14,35 +14,14 @@ const EFFORTS: Pick<FastestEffort, 'name' | 'distanceM'>[] = [
   { name: 'Marathon', distanceM: 42_195 },
 ];
 
-/** 2:23 per kilometre. Anything faster for five seconds counts as a GPS glitch. */
+/** 2:23 per kilometre. Anything faster for a whole step counts as a GPS glitch. */
 const MAX_SPEED_MPS = 7;
+const REFINEMENT_OFFSETS_M = range(-20, 21);
+/** Excludes a standstill exactly at either end of a window. */
+const WINDOW_INSET_M = 1e-6;
 
-/** Slides a window of `lengthM` over the curve, ending at each of its points. */
-function findShortestDurationSec({ xs, ys }: Curve, lengthM: number): number {
-  let shortestSec = Infinity;
-  let first = 0;
-  for (let last = 1; last < xs.length; last++) {
-    const startM = ys[last] - lengthM;
-    if (startM < 0) continue;
-    while (ys[first + 1] <= startM) first++;
-    const fraction = (startM - ys[first]) / (ys[first + 1] - ys[first]);
-    const durationSec = xs[last] - xs[first] - fraction * (xs[first + 1] - xs[first]);
-    if (durationSec < shortestSec) shortestSec = durationSec;
-  }
-  return shortestSec;
-}
-
-/** The windows that coincide with splits, so that no split is faster than the fastest effort. */
-function findShortestAlignedSec(distance: Curve, lengthM: number): number {
-  const getTimeSec = (distanceM: number) => interpolate(invertCurve(distance), distanceM);
-  const boundaryCount = Math.floor(getLast(distance.ys) / lengthM) + 1;
-  const timesSec = range(boundaryCount).map((index) => getTimeSec(index * lengthM));
-  return min(pairs(timesSec, (fromSec, toSec) => toSec - fromSec)) ?? Infinity;
-}
-
-/** Returns `distance`, or a copy in which each impossibly fast step has the run's mean pace. */
-function slowDownGlitches(distance: Curve): Curve {
-  const { xs, ys } = resampleCurve(distance);
+/** Returns a copy in which each impossibly fast step has the mean pace, or null if there is none. */
+function correctGlitches({ xs, ys }: Curve): Curve | null {
   const meanSecPerM = getLast(xs) / getLast(ys);
   const timesSec = [0];
   let delaySec = 0;
@@ -52,15 +31,50 @@ function slowDownGlitches(distance: Curve): Curve {
     if (stepM > MAX_SPEED_MPS * stepSec) delaySec += Math.max(0, stepM * meanSecPerM - stepSec);
     timesSec.push(xs[index] + delaySec);
   }
-  return delaySec > 0 ? { xs: timesSec, ys } : distance;
+  return delaySec > 0 ? { xs: timesSec, ys } : null;
 }
 
-export function findFastestEfforts(distance: Curve): FastestEffort[] {
-  const corrected = slowDownGlitches(distance);
+/** Slides a window of `lengthM` over the curve, and returns where the fastest one starts. */
+function findFastestStartM({ xs, ys }: Curve, lengthM: number): number {
+  let shortestSec = Infinity;
+  let fastestStartM = 0;
+  let first = 0;
+  for (let last = 1; last < xs.length; last++) {
+    const startM = ys[last] - lengthM;
+    if (startM < 0) continue;
+    while (ys[first + 1] <= startM) first++;
+    const fraction = (startM - ys[first]) / (ys[first + 1] - ys[first]);
+    const durationSec = xs[last] - xs[first] - fraction * (xs[first + 1] - xs[first]);
+    if (durationSec < shortestSec) {
+      shortestSec = durationSec;
+      fastestStartM = startM;
+    }
+  }
+  return fastestStartM;
+}
+
+/** Searches the coarse `steps`, then times the windows near the result on the exact `distance`. */
+function findShortestDurationSec(distance: Curve, steps: Curve, lengthM: number): number {
+  const coarseStartM = findFastestStartM(steps, lengthM);
+  const lastStartM = getLast(distance.ys) - lengthM;
+  const startsM = [
+    ...REFINEMENT_OFFSETS_M.map((offsetM) => coarseStartM + offsetM),
+    // The splits compete too, so that none is faster than the fastest effort.
+    ...range(0, lastStartM + 1, lengthM),
+  ].filter((startM) => startM >= 0 && startM <= lastStartM);
+  const time = invertCurve(distance);
+  const getDurationSec = (startM: number) =>
+    interpolate(time, startM + lengthM - WINDOW_INSET_M) -
+    interpolate(time, startM + WINDOW_INSET_M);
+  return min(startsM, getDurationSec) ?? Infinity;
+}
+
+/** `steps` is `resampleCurve(distance)`. */
+export function findFastestEfforts(distance: Curve, steps: Curve): FastestEffort[] {
+  const corrected = correctGlitches(steps);
   return EFFORTS.filter(({ distanceM }) => distanceM <= getLast(distance.ys)).map((effort) => {
     const durationSec = Math.min(
-      findShortestDurationSec(corrected, effort.distanceM),
-      findShortestAlignedSec(corrected, effort.distanceM),
+      findShortestDurationSec(corrected ?? distance, corrected ?? steps, effort.distanceM),
       getLast(distance.xs),
     );
     return { ...effort, durationSec, paceSecPerKm: durationSec / (effort.distanceM / 1000) };

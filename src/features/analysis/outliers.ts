@@ -19,9 +19,10 @@ type Chain = { span: Span; score: number; previous: Chain | null };
 
 /** After a longer interval almost any value is possible, so the next sample is judged separately. */
 const MAX_SPAN_INTERVAL_SEC = 10;
-/** Costs, in samples, of a change at the limit: to the next sample, and across dropped samples. */
-const STEP_COST = 0.5;
-const SKIP_COST = 3;
+/** A change above this fraction of the limit is possible, but its samples are judged separately. */
+const SUSPECT_RATIO = 0.6;
+/** The cost, in samples, of a change at the limit. It falls with the fourth power of the change. */
+const LIMIT_COST = 3;
 const MAX_JUMP_COST_SEC = 900;
 /** Bounds the search, which keeps it linear on a recording that is mostly noise. */
 const MAX_LOOKBACK_COUNT = 30;
@@ -36,14 +37,15 @@ function splitIntoSpans(
   measureChange: MeasureChange,
   limit: ChangeLimit,
 ): Span[] {
-  const { maxRate, tolerance } = limit;
+  const maxRate = SUSPECT_RATIO * limit.maxRate;
+  const tolerance = SUSPECT_RATIO * limit.tolerance;
   const spans: Span[] = [];
   let first = 0;
   for (let index = 1; index < timesSec.length; index++) {
     const intervalSec = timesSec[index] - timesSec[index - 1];
     const change = measureChange(index - 1, index);
-    const isPossible = change >= 0 && change <= tolerance + maxRate * intervalSec;
-    if (isPossible && intervalSec <= MAX_SPAN_INTERVAL_SEC) continue;
+    const isOrdinary = change >= 0 && change <= tolerance + maxRate * intervalSec;
+    if (isOrdinary && intervalSec <= MAX_SPAN_INTERVAL_SEC) continue;
     if (first < index - 1) spans.push({ first, last: index - 2 });
     if (first < index) spans.push({ first: index - 1, last: index - 1 });
     spans.push({ first: index, last: index });
@@ -74,6 +76,14 @@ function findBestChain(spans: Span[], getLinkCost: (from: Span, to: Span) => num
   return best;
 }
 
+/** A few samples amid more dropped ones on both sides are plausible only by chance. */
+function isIsolated(spans: Span[], index: number): boolean {
+  if (index === 0 || index === spans.length - 1) return false;
+  const { first, last } = spans[index];
+  const droppedCount = Math.min(first - spans[index - 1].last, spans[index + 1].first - last) - 1;
+  return last - first + 1 < droppedCount;
+}
+
 /**
  * Returns the spans that form the longest plausible sequence. An impossible jump costs one second
  * of samples per unit of its size, so a lasting shift is kept and a burst is dropped. No sample is
@@ -95,18 +105,25 @@ export function findInlierSpans(
 
   function getLinkCost(from: Span, to: Span): number {
     const ratio = getLimitRatio(from, to);
-    if (ratio <= 1) return ratio * ratio * (to.first === from.last + 1 ? STEP_COST : SKIP_COST);
+    if (ratio <= 1) return LIMIT_COST * ratio ** 4;
     const jumpSize = Math.abs(measureChange(from.last, to.first));
-    return SKIP_COST + Math.min(jumpSize, MAX_JUMP_COST_SEC) * samplesPerSec;
+    return LIMIT_COST + Math.min(jumpSize, MAX_JUMP_COST_SEC) * samplesPerSec;
   }
 
   const inliers: InlierSpan[] = [];
   const spans = splitIntoSpans(timesSec, measureChange, limit);
   for (let chain = findBestChain(spans, getLinkCost); chain; chain = chain.previous) {
     const { span, previous } = chain;
-    inliers.push({ ...span, isAfterJump: !!previous && getLimitRatio(previous.span, span) > 1 });
+    const isAfterJump = previous !== null && getLimitRatio(previous.span, span) > 1;
+    const next = getLast(inliers);
+    if (next?.first === span.last + 1 && !next.isAfterJump) {
+      next.first = span.first;
+      next.isAfterJump = isAfterJump;
+    } else {
+      inliers.push({ ...span, isAfterJump });
+    }
   }
-  return inliers.reverse();
+  return inliers.reverse().filter((_, index) => !isIsolated(inliers, index));
 }
 
 /** `findInlierSpans` for a value that can rise and fall. */

@@ -1,4 +1,4 @@
-import { createInterpolator, divideRange, getLast, resampleCurve, type Curve } from './curve';
+import { createInterpolator, divideRange, getLast, type Curve } from './curve';
 
 /** Slower than this fraction of the run's mean speed counts as standing still. */
 export const STANDSTILL_SPEED_FRACTION = 1 / 3;
@@ -21,11 +21,11 @@ function createMovingTimeCurve({ xs, ys }: Curve): Curve {
 }
 
 /** Returns the moving pace in seconds per kilometre by metre, averaged over a sliding window. */
-export function createPaceCurve(distance: Curve): Curve {
-  const totalM = getLast(distance.ys);
+export function createPaceCurve(steps: Curve): Curve {
+  const totalM = getLast(steps.ys);
   const windowM = Math.max(MIN_WINDOW_M, totalM / MAX_WINDOW_COUNT);
   const intervalCount = Math.ceil((totalM / windowM) * POINTS_PER_WINDOW);
-  const movingTime = createMovingTimeCurve(resampleCurve(distance));
+  const movingTime = createMovingTimeCurve(steps);
   const getStartSec = createInterpolator(movingTime);
   const getEndSec = createInterpolator(movingTime);
   const xs = divideRange(0, totalM, intervalCount);

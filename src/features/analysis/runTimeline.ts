@@ -1,14 +1,16 @@
-import { sort } from 'd3-array';
-
 import type { RunRecording, TimeRange } from '@/src/types/workout';
 
 import { findStandstills } from './standstills';
-import { createTimeline, subtractRanges, sumDurationsSec, type Timeline } from './timeline';
+import {
+  createTimeline,
+  sortLongestFirst,
+  subtractRanges,
+  sumDurationsSec,
+  type Timeline,
+} from './timeline';
 
 /** Rounded pause times explain a difference up to this size. */
 const DURATION_TOLERANCE_SEC = 5;
-
-const sortLongestFirst = (ranges: TimeRange[]) => sort(ranges, ({ start, end }) => start - end);
 
 function mergePauses(range: TimeRange, pauses: TimeRange[]): TimeRange[] {
   return subtractRanges(range, subtractRanges(range, pauses));
@@ -37,7 +39,7 @@ function reconcilePauses(recording: RunRecording, range: TimeRange): TimeRange[]
   const standstills = findStandstills(recording, range).flatMap((standstill) =>
     subtractRanges(standstill, trusted),
   );
-  return takeDuration([...sortLongestFirst(trusted), ...sortLongestFirst(standstills)], pausedSec);
+  return takeDuration([...sortLongestFirst(trusted), ...standstills], pausedSec);
 }
 
 /** The timeline lasts exactly the stored duration, or the unpaused time if none is stored. */

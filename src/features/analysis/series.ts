@@ -1,6 +1,6 @@
 import type { Series, SeriesPoint } from '@/src/types/analysis';
 
-import { getLast, interpolate, type Curve } from './curve';
+import { getLast, interpolate, roundToHundredths, type Curve } from './curve';
 
 export const MAX_SERIES_POINT_COUNT = 300;
 
@@ -23,7 +23,10 @@ function selectExtremeIndices(values: number[]): number[] {
 }
 
 function downsample({ xs, ys }: Curve): SeriesPoint[] {
-  return selectExtremeIndices(ys).map((index) => ({ x: xs[index], y: ys[index] }));
+  return selectExtremeIndices(ys).map((index) => ({
+    x: xs[index],
+    y: roundToHundredths(ys[index]),
+  }));
 }
 
 /** Returns null when the points have no extent along x. */

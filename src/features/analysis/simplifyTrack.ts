@@ -1,17 +1,20 @@
-import { pairs, sum } from 'd3-array';
+import { pairs, range, sum } from 'd3-array';
 import simplify from 'simplify-js';
 
 import type { RouteVertex } from '@/src/types/analysis';
 
+import { getLast, interpolate, type Curve } from './curve';
 import { getDegreeSizeM, getDistanceM, unwrapLongitude } from './geodesy';
 import type { Track } from './track';
 
-export const MAX_ROUTE_VERTEX_COUNT = 500;
+export const MAX_ROUTE_VERTEX_COUNT = 800;
+/** The track is thinned evenly first, which bounds the time that simplification takes. */
+const MIN_INPUT_COUNT = 600;
+const MAX_INPUT_COUNT = 5000;
+const INPUT_SPACING_M = 15;
 const MAX_BREAK_COUNT = 100;
-const MIN_TOLERANCE_M = 1.5;
-/** The first tolerance is the route's length divided by this, which usually needs no retry. */
-const LENGTH_PER_TOLERANCE = 5000;
-const TOLERANCE_GROWTH_FACTOR = 1.5;
+const FIRST_TOLERANCE_M = 2.5;
+const TOLERANCE_GROWTH_FACTOR = 1.3;
 
 /** A position in metres, and the index of its track point. */
 type PlanarPoint = { x: number; y: number; index: number };
@@ -26,36 +29,39 @@ function limitBreaks({ points, breakIndices }: Track): number[] {
 }
 
 /** Returns the track's polylines with a bounded vertex count, by the Douglas-Peucker algorithm. */
-export function simplifyTrack(
-  track: Track,
-  getDistanceAtM: (timeSec: number) => number,
-  lengthM: number,
-): RouteVertex[][] {
+export function simplifyTrack(track: Track, distance: Curve): RouteVertex[][] {
   const { points, timesSec } = track;
   const origin = points[0];
   const { eastM, northM } = getDegreeSizeM(origin.lat);
   const getLon = (index: number) => unwrapLongitude(points[index].lon, origin.lon);
-  const planarPoints = points.map(({ lat }, index) => ({
+  const project = (index: number) => ({
     x: getLon(index) * eastM,
-    y: lat * northM,
+    y: points[index].lat * northM,
     index,
-  }));
-  let lines = pairs([0, ...limitBreaks(track), points.length], (first, end) =>
-    planarPoints.slice(first, end),
+  });
+  const inputCount = Math.min(
+    MAX_INPUT_COUNT,
+    MIN_INPUT_COUNT + getLast(distance.ys) / INPUT_SPACING_M,
+  );
+  const stride = Math.ceil(points.length / inputCount);
+  let lines: PlanarPoint[][] = pairs([0, ...limitBreaks(track), points.length], (first, end) =>
+    [...range(first, end - 1, stride), end - 1].map(project),
   ).filter((line) => line.length > 1);
 
-  let toleranceM = Math.max(MIN_TOLERANCE_M, lengthM / LENGTH_PER_TOLERANCE);
+  let toleranceM = FIRST_TOLERANCE_M;
+  let excessRatio;
   do {
     // simplify-js returns a subset of the objects that it is given.
     lines = lines.map((line) => simplify(line, toleranceM) as PlanarPoint[]);
-    toleranceM *= TOLERANCE_GROWTH_FACTOR;
-  } while (sum(lines, (line) => line.length) > MAX_ROUTE_VERTEX_COUNT);
+    excessRatio = sum(lines, (line) => line.length) / MAX_ROUTE_VERTEX_COUNT;
+    toleranceM *= Math.max(TOLERANCE_GROWTH_FACTOR, excessRatio);
+  } while (excessRatio > 1);
 
   return lines.map((line) =>
     line.map(({ index }) => ({
       lat: points[index].lat,
       lon: getLon(index),
-      distanceM: getDistanceAtM(timesSec[index]),
+      distanceM: interpolate(distance, timesSec[index]),
     })),
   );
 }

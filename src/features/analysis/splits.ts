@@ -6,11 +6,11 @@ import { getPaceSecPerKm, METERS_PER_UNIT } from '@/src/utils/units';
 
 import { getLast, interpolate, invertCurve, type Curve } from './curve';
 import { getElevationChangeM, type ElevationProfile } from './elevation';
-import { getMeanHeartRate, type HeartRateCurve } from './heartRate';
+import { getTimeWeightedMean, type HeldCurve } from './timeWeightedMean';
 
 type SplitSources = {
   distance: Curve;
-  heartRate: HeartRateCurve;
+  heartRate: HeldCurve;
   elevation: ElevationProfile | null;
 };
 
@@ -37,7 +37,7 @@ export function createSplits(
       distanceM,
       durationSec,
       paceSecPerKm: getPaceSecPerKm(durationSec, distanceM) ?? 0,
-      avgHeartRate: getMeanHeartRate(heartRate, from.timeSec, to.timeSec),
+      avgHeartRate: getTimeWeightedMean(heartRate, from.timeSec, to.timeSec),
       elevDeltaM: elevation && getElevationChangeM(elevation, from.timeSec, to.timeSec),
     };
   });

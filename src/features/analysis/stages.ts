@@ -5,17 +5,18 @@ import type { RecordedStage } from '@/src/types/workout';
 import { getPaceSecPerKm, METERS_PER_UNIT } from '@/src/utils/units';
 
 import { getLast, interpolate, type Curve } from './curve';
-import { getMeanHeartRate, type HeartRateCurve } from './heartRate';
 import { inferStageKinds, MIN_STAGE_SEC } from './stageKinds';
 import type { Timeline } from './timeline';
+import { getTimeWeightedMean, type HeldCurve } from './timeWeightedMean';
 
 type Lap = RecordedStage & { distanceM?: number | null };
 
-type StageSources = { timeline: Timeline; distance: Curve | null; heartRate: HeartRateCurve };
+type StageSources = { timeline: Timeline; distance: Curve | null; heartRate: HeldCurve };
 
 /** Stage boundaries within this time of each other coincide. */
 const BOUNDARY_TOLERANCE_MS = 2000;
 const LAP_DISTANCE_TOLERANCE = 0.03;
+const LAP_SPEED_TOLERANCE = 0.1;
 /** A slower stage is a standing rest, which has no pace. */
 const MIN_PACE_SPEED_MPS = 0.5;
 
@@ -30,17 +31,28 @@ function sortStages<Stage extends RecordedStage>(stages: Stage[]): Stage[] {
     );
 }
 
-/** Every lap but the last has the same distance, and the last is no longer. */
-function hasEqualDistances(laps: Lap[]): boolean {
-  const distancesM = laps.map(({ distanceM }) => distanceM ?? 0);
-  const wholeLapsM = distancesM.slice(0, -1);
-  // A single whole lap has nothing to equal but an automatic kilometre or mile.
-  const candidatesM = laps.length > 2 ? [median(wholeLapsM) ?? 0] : Object.values(METERS_PER_UNIT);
+/**
+ * Most laps before the last have one distance, and no lap is longer. Any other lap ends with a
+ * manual press, and has the pace of the automatic ones.
+ */
+function areAutomaticLaps(laps: Lap[]): boolean {
+  const getDistanceM = ({ distanceM }: Lap) => distanceM ?? 0;
+  const getSpeed = (lap: Lap) => getDistanceM(lap) / (lap.end - lap.start);
+  const isNear = (value: number, expected: number, tolerance: number) =>
+    Math.abs(value - expected) < expected * tolerance;
+  const completed = laps.slice(0, -1);
+  const medianSpeed = median(completed, getSpeed) ?? 0;
+  // A single completed lap has nothing to equal but a kilometre or a mile.
+  const candidatesM =
+    laps.length > 2 ? [median(completed, getDistanceM) ?? 0] : Object.values(METERS_PER_UNIT);
   return candidatesM.some((lapM) => {
-    const toleranceM = lapM * LAP_DISTANCE_TOLERANCE;
+    const others = completed.filter(
+      (lap) => !isNear(getDistanceM(lap), lapM, LAP_DISTANCE_TOLERANCE),
+    );
     return (
-      wholeLapsM.every((distanceM) => Math.abs(distanceM - lapM) < toleranceM) &&
-      getLast(distancesM) < lapM + toleranceM
+      others.length < completed.length / 2 &&
+      others.every((lap) => isNear(getSpeed(lap), medianSpeed, LAP_SPEED_TOLERANCE)) &&
+      laps.every((lap) => getDistanceM(lap) < lapM * (1 + LAP_DISTANCE_TOLERANCE))
     );
   });
 }
@@ -53,7 +65,7 @@ export function isIntervalWorkout(stages: Lap[]): boolean {
   const gapsMs = pairs(laps, (previous, next) => next.start - previous.end);
   const hasOverlap = gapsMs.some((gapMs) => gapMs < -BOUNDARY_TOLERANCE_MS);
   const isSplitByPauses = gapsMs.every((gapMs) => gapMs > BOUNDARY_TOLERANCE_MS);
-  return !hasOverlap && !isSplitByPauses && !hasEqualDistances(laps);
+  return !hasOverlap && !isSplitByPauses && !areAutomaticLaps(laps);
 }
 
 function measureStage(stage: RecordedStage, { timeline, distance, heartRate }: StageSources) {
@@ -70,7 +82,7 @@ function measureStage(stage: RecordedStage, { timeline, distance, heartRate }: S
     end: Math.min(stage.end, getLast(periods).end),
     durationSec: toSec - fromSec,
     distanceM: distance && interpolate(distance, toSec) - interpolate(distance, fromSec),
-    avgHeartRate: getMeanHeartRate(heartRate, fromSec, toSec),
+    avgHeartRate: getTimeWeightedMean(heartRate, fromSec, toSec),
   };
 }
 

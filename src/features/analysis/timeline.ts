@@ -1,4 +1,4 @@
-import { bisector } from 'd3-array';
+import { bisector, sort } from 'd3-array';
 
 import type { TimeRange, Timestamp } from '@/src/types/workout';
 
@@ -23,6 +23,10 @@ export const timestampBisector = bisector((sample: Sample) => sample.timestamp);
 
 export function sumDurationsSec(ranges: TimeRange[]): number {
   return ranges.reduce((total, { start, end }) => total + (end - start) / 1000, 0);
+}
+
+export function sortLongestFirst(ranges: TimeRange[]): TimeRange[] {
+  return sort(ranges, ({ start, end }) => start - end);
 }
 
 /** Returns the parts of `range` outside `excluded`, which can be unsorted and overlapping. */

@@ -1,6 +1,6 @@
 import type { RoutePoint } from '@/src/types/workout';
 
-import { getDistanceM } from './geodesy';
+import { getDistanceM, measureStepsM } from './geodesy';
 import { findInlierSpans, getMaxChange, selectSpans, type ChangeLimit } from './outliers';
 import { selectActiveSamples, sortSamples, timestampBisector, type Timeline } from './timeline';
 
@@ -49,10 +49,11 @@ function removeStaleFixes(points: RoutePoint[]): RoutePoint[] {
 export function cleanRoute(route: RoutePoint[], timeline: Timeline): Track {
   const fixes = removeStaleFixes(sortSamples(route.filter(isValidPosition)));
   const { samples, timesSec } = selectActiveSamples(fixes, timeline);
+  const stepsM = measureStepsM(samples);
   // Wall-clock time, because a runner can move during a pause.
   const spans = findInlierSpans(
     samples.map(({ timestamp }) => timestamp / 1000),
-    (from, to) => getDistanceM(samples[from], samples[to]),
+    (from, to) => (to === from + 1 ? stepsM[to] : getDistanceM(samples[from], samples[to])),
     MOVEMENT_LIMIT,
   );
   const points = selectSpans(samples, spans);

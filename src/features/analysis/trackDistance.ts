@@ -1,60 +1,76 @@
+import { bisectLeft, bisectRight } from 'd3-array';
+
 import { getLast, type Curve } from './curve';
-import { getDistanceM } from './geodesy';
+import { measureStepsM } from './geodesy';
 import type { Track } from './track';
 
-const MIN_GAP_SEC = 15;
+const MIN_GAP_SEC = 6;
 const GAP_INTERVAL_FACTOR = 4;
+const MIN_SPEED_WINDOW_SEC = 60;
 /** The path across a signal gap is at most this many times the straight line. */
 const MAX_DETOUR_FACTOR = 3;
 
-/** A part of the run that the route does not show. `index` is the point at its end. */
-type Gap = { index: number; durationSec: number; straightLineM?: number };
+/** `stepsM[index]` leads to the point at `index`. The route does not show `unobserved` steps. */
+type Steps = { timesSec: number[]; stepsM: number[]; unobserved: Set<number> };
 
-function estimateGapM({ durationSec, straightLineM }: Gap, meanSpeedMps: number): number {
-  const expectedM = meanSpeedMps * durationSec;
-  if (straightLineM === undefined) return expectedM;
-  return Math.min(Math.max(expectedM, straightLineM), MAX_DETOUR_FACTOR * straightLineM);
+/** Returns the indices of the samples that follow an unusually long interval. */
+export function findGapIndices(timesSec: number[]): number[] {
+  const meanIntervalSec = (getLast(timesSec) - timesSec[0]) / timesSec.length;
+  const minGapSec = Math.max(MIN_GAP_SEC, GAP_INTERVAL_FACTOR * meanIntervalSec);
+  const indices: number[] = [];
+  let previousSec = timesSec[0];
+  for (let index = 1; index < timesSec.length; index++) {
+    const timeSec = timesSec[index];
+    if (timeSec - previousSec > minGapSec) indices.push(index);
+    previousSec = timeSec;
+  }
+  return indices;
+}
+
+/** Estimates the distance between two times from the observed speed before and after them. */
+function estimateDistanceM(
+  { timesSec, stepsM, unobserved }: Steps,
+  fromSec: number,
+  toSec: number,
+) {
+  const windowSec = Math.max(MIN_SPEED_WINDOW_SEC, toSec - fromSec);
+  const end = bisectRight(timesSec, toSec + windowSec);
+  let observedM = 0;
+  let observedSec = 0;
+  for (let index = bisectLeft(timesSec, fromSec - windowSec) + 1; index < end; index++) {
+    if (unobserved.has(index)) continue;
+    observedM += stepsM[index];
+    observedSec += timesSec[index] - timesSec[index - 1];
+  }
+  return observedSec >= 1 ? (observedM / observedSec) * (toSec - fromSec) : 0;
+}
+
+/** The path is no shorter than the straight line, unless that line ends at a wrong position. */
+function bridgeGapM(straightM: number, estimateM: number): number {
+  if (estimateM > 0 && straightM > MAX_DETOUR_FACTOR * estimateM) return estimateM;
+  return Math.max(straightM, Math.min(estimateM, MAX_DETOUR_FACTOR * straightM));
 }
 
 /**
- * Returns the route's cumulative metres by active second, from 0 to `durationSec`. Time without a
- * position (a late first fix, a signal gap, an early last fix) counts at the route's mean speed.
+ * Returns the route's cumulative metres by active second, from 0 to `durationSec`. It estimates
+ * the time without a position: a late first fix, a signal gap, a break and an early last fix.
  */
 export function measureTrack(
   { points, timesSec, breakIndices }: Track,
   durationSec: number,
 ): Curve | null {
   if (points.length < 2) return null;
-  const meanIntervalSec = (getLast(timesSec) - timesSec[0]) / points.length;
-  const minGapSec = Math.max(MIN_GAP_SEC, GAP_INTERVAL_FACTOR * meanIntervalSec);
-  const gaps: Gap[] = [{ index: 0, durationSec: timesSec[0] }];
-  const xs = [0].concat(timesSec, durationSec);
-  // `ys[index + 1]` first holds the step to the point at `index`, then the sum up to that point.
-  const ys = [0, 0];
-  let observedM = 0;
-  let breakCount = 0;
-  for (let index = 1; index < points.length; index++) {
-    const stepSec = timesSec[index] - timesSec[index - 1];
-    let stepM = getDistanceM(points[index - 1], points[index]);
-    if (index === breakIndices[breakCount]) {
-      breakCount++;
-      gaps.push({ index, durationSec: stepSec });
-      stepM = 0;
-    } else if (stepSec > minGapSec) {
-      gaps.push({ index, durationSec: stepSec, straightLineM: stepM });
-      stepM = 0;
-    }
-    observedM += stepM;
-    ys[index + 1] = stepM;
-  }
-  gaps.push({
-    index: points.length,
-    durationSec: durationSec - getLast(timesSec),
-  });
+  const stepsM = measureStepsM(points);
+  const gapIndices = findGapIndices(timesSec);
+  const steps = { timesSec, stepsM, unobserved: new Set([...gapIndices, ...breakIndices]) };
+  const estimateStepM = (index: number) =>
+    estimateDistanceM(steps, timesSec[index - 1] ?? 0, timesSec[index] ?? durationSec);
 
-  const observedSec = gaps.reduce((total, gap) => total - gap.durationSec, durationSec);
-  const meanSpeedMps = observedSec >= 1 ? observedM / observedSec : 0;
-  for (const gap of gaps) ys[gap.index + 1] = estimateGapM(gap, meanSpeedMps);
-  for (let index = 1; index < ys.length; index++) ys[index] += ys[index - 1];
-  return { xs, ys };
+  for (const index of gapIndices) stepsM[index] = bridgeGapM(stepsM[index], estimateStepM(index));
+  for (const index of [0, ...breakIndices]) stepsM[index] = estimateStepM(index);
+
+  const ys = [0].concat(stepsM, estimateStepM(points.length));
+  let distanceM = 0;
+  for (let index = 1; index < ys.length; index++) ys[index] = distanceM += ys[index];
+  return { xs: [0].concat(timesSec, durationSec), ys };
 }

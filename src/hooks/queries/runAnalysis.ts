@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/src/contexts/servicesContext';
 import { useSettings } from '@/src/contexts/settingsContext';
@@ -8,23 +8,40 @@ import type { HealthSource } from '@/src/types/health';
 
 import { HEALTH_DATA_QUERY_KEY } from './healthAccess';
 
+/** Can show the consent dialog. The key is outside the health data, so no refresh repeats it. */
+function createRouteAccessQuery(queryClient: QueryClient, health: HealthSource, workoutId: string) {
+  return queryOptions({
+    queryKey: ['routeAccess', workoutId],
+    queryFn: async () => {
+      const isGranted = await health.requestRouteAccess(workoutId);
+      if (isGranted) {
+        void queryClient.invalidateQueries({
+          queryKey: [...HEALTH_DATA_QUERY_KEY, 'routeThumbnail', workoutId],
+          predicate: ({ state }) => !state.data,
+        });
+      }
+      return isGranted;
+    },
+    gcTime: 0,
+  });
+}
+
+/** Loads and analyses a run that the user has opened. Only the bounded result is cached. */
 export function useRunAnalysis(workoutId: string) {
   const { health } = useServices();
   const { unit } = useSettings().settings;
   const queryClient = useQueryClient();
+  const routeAccessQuery = createRouteAccessQuery(queryClient, health, workoutId);
+  // Keeps the answer in the cache for as long as the run is open.
+  useQuery({ ...routeAccessQuery, enabled: false });
+
   return useQuery({
     queryKey: [...HEALTH_DATA_QUERY_KEY, 'runAnalysis', workoutId, unit],
     queryFn: async () => {
-      await requestRouteAccessOnce(queryClient, health, workoutId);
+      await queryClient.ensureQueryData(routeAccessQuery);
       return analyzeRun(await loadRunRecording(health, workoutId), unit);
     },
+    // The run may have been deleted in another app.
     refetchOnWindowFocus: 'always',
-  });
-}
-
-function requestRouteAccessOnce(queryClient: QueryClient, health: HealthSource, id: string) {
-  return queryClient.ensureQueryData({
-    queryKey: ['routeAccess', id],
-    queryFn: () => health.requestRouteAccess(id),
   });
 }

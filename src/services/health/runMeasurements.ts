@@ -1,7 +1,8 @@
 import { greatest, group } from 'd3-array';
 
-import { cleanHeartRate, getMeanHeartRate } from '@/src/features/analysis/heartRate';
+import { cleanHeartRate } from '@/src/features/analysis/heartRate';
 import { createTimeline, subtractRanges, sumDurationsSec } from '@/src/features/analysis/timeline';
+import { getTimeWeightedMean } from '@/src/features/analysis/timeWeightedMean';
 import type { DynamicsSummary, HeartRateSample, TimeRange } from '@/src/types/workout';
 
 export type RunTimes = TimeRange & { pauses: TimeRange[] };
@@ -25,7 +26,7 @@ export function getUnpausedSec(run: RunTimes): number {
 
 export function getAverageHeartRate(samples: HeartRateSample[] | null, run: RunTimes) {
   const timeline = createTimeline(run, run.pauses);
-  return getMeanHeartRate(cleanHeartRate(samples ?? [], timeline), 0, timeline.durationSec);
+  return getTimeWeightedMean(cleanHeartRate(samples ?? [], timeline), 0, timeline.durationSec);
 }
 
 /**
