@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,21 +9,10 @@ import { Screen } from '@/src/components/layout/Screen';
 import { ScreenHeader } from '@/src/components/layout/ScreenHeader';
 import { LicenceRow } from '@/src/components/settings/LicenceRow';
 import { AppText } from '@/src/components/ui/AppText';
-import { useDialog } from '@/src/contexts/dialogContext';
-
-type LicencedPackage = (typeof licences.packages)[number];
 
 export function LicencesScreen() {
-  const showDialog = useDialog();
   const insets = useSafeAreaInsets();
-
-  const showLicence = ({ name, paragraphIndexes }: LicencedPackage) =>
-    showDialog({
-      title: name,
-      message: paragraphIndexes.map((index) => licences.paragraphs[index]).join('\n\n'),
-      actions: [],
-      dismissLabel: 'Done',
-    });
+  const [expandedName, setExpandedName] = useState<string | null>(null);
 
   return (
     <Screen>
@@ -31,7 +21,11 @@ export function LicencesScreen() {
         data={licences.packages}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
-          <LicenceRow name={item.name} licence={item.licence} onPress={() => showLicence(item)} />
+          <LicenceRow
+            entry={item}
+            isExpanded={item.name === expandedName}
+            onToggle={() => setExpandedName(item.name === expandedName ? null : item.name)}
+          />
         )}
         ListHeaderComponent={
           <AppText color={colors.textSecondary} style={styles.introduction}>

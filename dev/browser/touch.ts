@@ -8,6 +8,8 @@ type TouchPath = { from: Point; to: Point };
 const STEP_COUNT = 15;
 const FRAME_MS = 16;
 const LONG_PRESS_MS = 700;
+/** A finger that is still for this long starts no fling, during which Chromium ignores a tap. */
+const FLING_TIMEOUT_MS = 150;
 
 export async function getBounds(locator: Locator): Promise<Rect> {
   const bounds = await locator.boundingBox();
@@ -49,6 +51,7 @@ export async function dragBy(locator: Locator, offset: Point): Promise<void> {
   const from = await getCenter(locator);
   const to = { x: from.x + offset.x, y: from.y + offset.y };
   const endTouch = await startTouch(locator.page(), [{ from, to }]);
+  await locator.page().waitForTimeout(FLING_TIMEOUT_MS);
   await endTouch();
 }
 

@@ -10,7 +10,8 @@ export function useExclusiveSwipe(): SwipeStartHandler {
   const lastSwipeable = useRef<SwipeableRef>(null);
 
   return (swipeable) => {
-    if (lastSwipeable.current !== swipeable) lastSwipeable.current?.current?.close();
+    const previous = lastSwipeable.current;
+    if (previous !== swipeable) previous?.current?.close();
     lastSwipeable.current = swipeable;
   };
 }

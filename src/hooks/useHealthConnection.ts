@@ -11,7 +11,7 @@ export function useHealthConnection() {
   const request = useRequestHealthAccess();
   const showToast = useToast();
   const isPromptOpen = useRef(false);
-  // Android's access check cannot tell a denial from a request that was never made.
+  // Outlasts a recheck, which can report 'notRequested' after a denial or a failed request.
   const [requestProblem, setRequestProblem] = useState<AccessProblem | null>(null);
 
   const getProblem = (): AccessProblem | null => {

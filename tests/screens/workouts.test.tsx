@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { WorkoutDetailScreen } from '@/app/WorkoutDetailScreen';
 import { ReportPreviewScreen } from '@/app/ReportPreviewScreen';
+import { WorkoutDetailScreen } from '@/app/WorkoutDetailScreen';
 import { createTestServices } from '@/tests/support/createTestServices';
 import {
   advanceTime,

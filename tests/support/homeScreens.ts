@@ -20,7 +20,8 @@ export function buildFakeRun(id, start, overrides = {}) {
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Selects a segment of the iOS segmented control, on the topmost screen that has one. */

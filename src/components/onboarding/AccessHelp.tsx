@@ -1,6 +1,6 @@
-import { HeartBreakIcon } from 'phosphor-react-native/src/icons/HeartBreak';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
-import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
+import { HeartBreakIcon } from 'phosphor-react-native/src/icons/HeartBreak';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { StyleSheet } from 'react-native';
 
@@ -23,7 +23,7 @@ import { OnboardingLayout } from './OnboardingLayout';
 type AccessHelpProps = { problem: AccessProblem; isRetrying: boolean; onRetry: () => void };
 
 const ICONS = {
-  denied: LockIcon,
+  denied: LockSimpleIcon,
   unavailable: HeartBreakIcon,
   updateRequired: DownloadSimpleIcon,
   failed: WarningIcon,
@@ -49,8 +49,8 @@ export function AccessHelp({ problem, isRetrying, onRetry }: AccessHelpProps) {
   return (
     <OnboardingLayout actions={actions}>
       <FadeInView role="alert" style={styles.introduction}>
-        <IconTile icon={ICONS[problem]} size={56} color={colors.warning} />
-        <AppText variant="display" role="heading" style={styles.title}>
+        <IconTile icon={ICONS[problem]} color={colors.warning} />
+        <AppText variant="title" role="heading" style={styles.title}>
           {title}
         </AppText>
         <AppText color={colors.textSecondary}>{message}</AppText>
@@ -66,5 +66,5 @@ export function AccessHelp({ problem, isRetrying, onRetry }: AccessHelpProps) {
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.xs },
-  title: { marginTop: spacing.md },
+  title: { marginTop: spacing.sm },
 });

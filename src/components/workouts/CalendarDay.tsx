@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CalendarProps } from 'react-native-calendars';
-import type { ComponentProps } from 'react';
 
 import { colors, COMPACT_MAX_FONT_SCALE, radius, sizes } from '@/constants/theme';
 import { AppText } from '@/src/components/ui/AppText';

@@ -6,11 +6,14 @@ import { RouteLine } from '@/src/components/charts/RouteLine';
 import { useRouteThumbnail } from '@/src/hooks/queries/routeThumbnail';
 import type { Workout } from '@/src/types/workout';
 
+type RouteThumbnailProps = { workout: Workout; isVisible: boolean };
+
 const TILE_SIZE = 60;
 const ROUTE_SIZE = { width: 48, height: 48 };
 
-export function RouteThumbnail({ workout }: { workout: Workout }) {
-  const { data: route, isLoading } = useRouteThumbnail(workout);
+export function RouteThumbnail({ workout, isVisible }: RouteThumbnailProps) {
+  const { data: route, isPending } = useRouteThumbnail(workout, isVisible);
+  const isLoading = workout.hasRoute && isPending;
 
   return (
     <View style={styles.tile}>

@@ -11,6 +11,8 @@ import { SwipeToExport } from './SwipeToExport';
 
 type RunRowProps = {
   workout: Workout;
+  /** False while the list renders this row ahead of the viewport. */
+  isVisible: boolean;
   onMakeCard: (workoutId: string) => void;
   onOpenDetails: (workoutId: string) => void;
   onExport: (workoutId: string) => void;
@@ -24,6 +26,7 @@ const ACCESSIBILITY_ACTIONS = [
 
 export function RunRow({
   workout,
+  isVisible,
   onMakeCard,
   onOpenDetails,
   onExport,
@@ -54,7 +57,7 @@ export function RunRow({
           onPress={isSwiped ? undefined : () => onMakeCard(workout.id)}
           onLongPress={isSwiped ? undefined : () => onOpenDetails(workout.id)}
         >
-          <RunRowContent workout={workout} text={text} />
+          <RunRowContent workout={workout} text={text} isVisible={isVisible} />
         </PressableScale>
       )}
     </SwipeToExport>

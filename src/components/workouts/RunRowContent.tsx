@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
 import { AppText } from '@/src/components/ui/AppText';
@@ -10,10 +10,12 @@ import type { Workout } from '@/src/types/workout';
 import { RouteThumbnail } from './RouteThumbnail';
 import { RunDataIcons } from './RunDataIcons';
 
-export function RunRowContent({ workout, text }: { workout: Workout; text: RunRowText }) {
+type RunRowContentProps = { workout: Workout; text: RunRowText; isVisible: boolean };
+
+export function RunRowContent({ workout, text, isVisible }: RunRowContentProps) {
   return (
     <Surface style={styles.surface}>
-      <RouteThumbnail workout={workout} />
+      <RouteThumbnail workout={workout} isVisible={isVisible} />
       <View style={styles.details}>
         <View style={styles.captionLine}>
           <AppText variant="caption" color={colors.textSecondary} style={styles.caption}>
@@ -27,10 +29,7 @@ export function RunRowContent({ workout, text }: { workout: Workout; text: RunRo
             {text.duration && <AppText variant="figure">{text.duration}</AppText>}
             {text.pace && (
               <AppText variant="figure">
-                {text.pace.value}{' '}
-                <AppText variant="figure" color={colors.textSecondary}>
-                  {text.pace.unit}
-                </AppText>
+                {text.pace.value} <Text style={styles.paceUnit}>{text.pace.unit}</Text>
               </AppText>
             )}
           </View>
@@ -52,5 +51,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  paceUnit: { color: colors.textSecondary },
   figures: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -1,5 +1,5 @@
-import { formatIsoDate } from '@/src/utils/formatDates';
 import type { Timestamp } from '@/src/types/workout';
+import { formatIsoDate } from '@/src/utils/formatDates';
 
 import { getLastDay, type PeriodRange } from './periodRange';
 import type { CustomSelection, IsoDate } from './periodSelection';

@@ -11,25 +11,22 @@ import { HEALTH_DATA_QUERY_KEY } from './healthAccess';
 
 const THUMBNAIL_QUERY_KEY = [...HEALTH_DATA_QUERY_KEY, 'routeThumbnail'];
 
-/** A row that scrolls past within this time causes no read. */
-const READ_DELAY_MS = 150;
 const MAX_CONCURRENT_READ_COUNT = 2;
 
 const enqueueRead = pLimit(MAX_CONCURRENT_READ_COUNT);
 
-/** Null while route consent is missing. The read is dropped when its row leaves the screen. */
-export function useRouteThumbnail(workout: Workout) {
+/** Null while route consent is missing. A queued read is dropped when its row is recycled. */
+export function useRouteThumbnail(workout: Workout, isVisible: boolean) {
   const { health } = useServices();
   return useQuery({
     queryKey: [...THUMBNAIL_QUERY_KEY, workout.id],
     queryFn: async ({ signal }) => {
-      await new Promise((resolve) => setTimeout(resolve, READ_DELAY_MS));
       const points = await enqueueRead(() =>
         signal.aborted ? null : withReadTimeout(health.getRoute(workout.id)),
       );
       return points && createThumbnailRoute(workout, points);
     },
-    enabled: workout.hasRoute,
+    enabled: workout.hasRoute && isVisible,
     staleTime: Infinity,
     gcTime: Infinity,
     refetchOnWindowFocus: false,
