@@ -4,7 +4,7 @@ import type { RouteShape, Series } from './analysis';
 import type { Rect, Size } from './geometry';
 import type { BlockStyle } from './settings';
 
-export type QuantityMetric =
+type QuantityMetric =
   'distance' | 'pace' | 'duration' | 'calories' | 'heartRate' | 'elevationGain' | 'cadence';
 
 export type CardMetric =
@@ -39,7 +39,7 @@ export type CardFormat = 'original' | '9:16' | '4:5' | '1:1';
 export type CardCrop = { x: number; y: number; zoom: number };
 
 /** 'full' dims evenly. The others fade out from that edge. */
-export type DimmingArea = 'full' | 'bottom' | 'left';
+type DimmingArea = 'full' | 'bottom' | 'left';
 
 /** Everything that the runner edits. It holds at most one block per metric and no health value. */
 export type CardLayout = {
@@ -53,7 +53,7 @@ export type CardLayout = {
 };
 
 /** An upright JPEG in the app's own storage. The size is in pixels. */
-export type CardPhoto = Size & { fileName: string };
+type CardPhoto = Size & { fileName: string };
 
 /** `uri` is valid for this launch only and must not be stored. */
 export type ResolvedPhoto = CardPhoto & { uri: string };

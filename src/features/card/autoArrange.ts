@@ -13,7 +13,7 @@ import {
 import { ALIGN_FRACTIONS } from './blocks/blockDrawing';
 import { getVisibleBlocks } from './cardMetrics';
 
-export const BLOCK_SPACING = 16;
+const BLOCK_SPACING = 16;
 
 const LOWER_METRICS: CardMetric[] = [
   'distance',

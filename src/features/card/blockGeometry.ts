@@ -29,7 +29,7 @@ export function getFittingScale(block: CardBlock, bounds: Size, scene: CardScene
   return Math.min(bounds.width / width, bounds.height / height);
 }
 
-export function getMaxBlockScale(block: CardBlock, scene: CardScene): number {
+function getMaxBlockScale(block: CardBlock, scene: CardScene): number {
   return clamp(getFittingScale(block, scene.size, scene), MIN_BLOCK_SCALE, MAX_BLOCK_SCALE);
 }
 

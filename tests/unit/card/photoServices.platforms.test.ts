@@ -12,7 +12,7 @@ import { createCardServices } from '@/src/services/photos/createCardServices';
 
 jest.mock('expo-clipboard', () => ({ setImageAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
-jest.mock('expo-file-system', () => require('@/tests/support/photoFileSystemMock'));
+jest.mock('expo-file-system', () => jest.requireActual('@/tests/support/photoFileSystemMock'));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({

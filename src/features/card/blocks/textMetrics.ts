@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import fontWidths from './fontWidths.json';
 
-export type CardFont = keyof typeof fontWidths;
+type CardFont = keyof typeof fontWidths;
 
 /** Lengths are in card points. */
 export type CardTextStyle = { font: CardFont; fontSize: number; letterSpacing?: number };

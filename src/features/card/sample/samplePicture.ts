@@ -2,7 +2,7 @@ import { range, sum } from 'd3-array';
 import { area } from 'd3-shape';
 
 /** A filled path with a vertical gradient through `colors`, from `top` to `bottom`. */
-export type PictureLayer = { path: string; colors: string[]; top: number; bottom: number };
+type PictureLayer = { path: string; colors: string[]; top: number; bottom: number };
 
 export const SAMPLE_PICTURE_SIZE = { width: 360, height: 480 };
 
