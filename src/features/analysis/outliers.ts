@@ -1,3 +1,5 @@
+import { median, range } from 'd3-array';
+
 import { getLast } from './curve';
 
 /** A measurement can change by `tolerance` plus `maxRate` per second. */
@@ -24,6 +26,9 @@ const SUSPECT_RATIO = 0.6;
 /** The cost, in samples, of a change at the limit. It falls with the fourth power of the change. */
 const LIMIT_COST = 3;
 const MAX_JUMP_COST_SEC = 900;
+/** Across dropped samples, a change beyond this multiple of the usual rate counts as a jump. */
+const SKIP_RATE_FACTOR = 1.5;
+const RATE_SAMPLE_COUNT = 50;
 /** Bounds the search, which keeps it linear on a recording that is mostly noise. */
 const MAX_LOOKBACK_COUNT = 30;
 
@@ -53,6 +58,14 @@ function splitIntoSpans(
   }
   if (first < timesSec.length) spans.push({ first, last: timesSec.length - 1 });
   return spans;
+}
+
+/** Returns the median change per second at evenly spread samples. */
+function estimateUsualRate(timesSec: number[], measureChange: MeasureChange): number {
+  const indices = range(1, timesSec.length, Math.ceil(timesSec.length / RATE_SAMPLE_COUNT));
+  const getRate = (index: number) =>
+    Math.abs(measureChange(index - 1, index)) / Math.max(1, timesSec[index] - timesSec[index - 1]);
+  return median(indices, getRate) ?? 0;
 }
 
 /** Maximises the number of samples minus the cost of the links, by dynamic programming. */
@@ -95,6 +108,8 @@ export function findInlierSpans(
   limit: ChangeLimit,
 ): InlierSpan[] {
   const samplesPerSec = timesSec.length / Math.max(1, getLast(timesSec) - timesSec[0]);
+  const usualRate = estimateUsualRate(timesSec, measureChange);
+  const skipLimit = { ...limit, maxRate: SKIP_RATE_FACTOR * usualRate };
 
   /** Above 1 for an impossible change. */
   function getLimitRatio(from: Span, to: Span): number {
@@ -103,11 +118,16 @@ export function findInlierSpans(
     return change < 0 ? Infinity : change / maxChange;
   }
 
+  const getJumpCost = (size: number) => Math.min(size, MAX_JUMP_COST_SEC) * samplesPerSec;
+
   function getLinkCost(from: Span, to: Span): number {
     const ratio = getLimitRatio(from, to);
-    if (ratio <= 1) return LIMIT_COST * ratio ** 4;
-    const jumpSize = Math.abs(measureChange(from.last, to.first));
-    return LIMIT_COST + Math.min(jumpSize, MAX_JUMP_COST_SEC) * samplesPerSec;
+    const size = Math.abs(measureChange(from.last, to.first));
+    if (ratio > 1) return LIMIT_COST + getJumpCost(size);
+    // Without this, dropping a few correct samples would make the jump into a burst look possible.
+    const intervalSec = timesSec[to.first] - timesSec[from.last];
+    const excess = to.first > from.last + 1 ? size - getMaxChange(skipLimit, intervalSec) : 0;
+    return LIMIT_COST * ratio ** 4 + getJumpCost(Math.max(0, excess));
   }
 
   const inliers: InlierSpan[] = [];

@@ -65,6 +65,17 @@ describe('route cleaning', () => {
     expect(getSegmentEndsM(getRoute(recording))).toEqual([closeToEach([1000, 5000])]);
   });
 
+  test('a burst is dropped from a route with a point every 12 s', () => {
+    const recording = buildRecording();
+    const sparse = recording.route.filter((_, second) => second % 12 === 0);
+    recording.route = changeItems(sparse, 50, 20, () => ({ lon: -0.093 }));
+    expect(
+      getRoute(recording)
+        .segments.flat()
+        .map(({ lon }) => lon),
+    ).toEqual([-0.1, -0.1]);
+  });
+
   test('points dated a day late are dropped', () => {
     const recording = buildRecording();
     recording.route = changeItems(recording.route, 1491, 10, (_, index) => ({
