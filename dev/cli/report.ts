@@ -12,19 +12,9 @@ import { printRunReport } from '@/src/features/report/printRunReport';
 import type { ReportContext, ReportPdf } from '@/src/types/report';
 
 import { createReportContext } from './createReportContext';
+import { runCommand } from './runCommand';
 
-const USAGE = 'Usage: npm run -s report -- --output <file.pdf> [--unit km|mi] <run.json>...';
-
-function parseArguments() {
-  const { values, positionals: filePaths } = parseArgs({
-    options: { output: { type: 'string' }, unit: { type: 'string', default: 'km' } },
-    allowPositionals: true,
-  });
-  const { output: outputPath, unit } = values;
-  if (!outputPath || filePaths.length === 0) throw new Error(USAGE);
-  if (unit !== 'km' && unit !== 'mi') throw new Error(`--unit must be km or mi, got "${unit}"`);
-  return { outputPath, unit, filePaths } as const;
-}
+const USAGE = 'Usage: npm run -s report -- --output <file.pdf> <run.json>...';
 
 /** The path is the id, because files in different directories can have the same name. */
 function readRun(filePath: string): FakeRun {
@@ -44,12 +34,16 @@ function printRuns(runs: FakeRun[], context: ReportContext): Promise<ReportPdf> 
 }
 
 async function writeReport(): Promise<void> {
-  const { outputPath, unit, filePaths } = parseArguments();
+  const { values, positionals: filePaths } = parseArgs({
+    options: { output: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const { output: outputPath } = values;
+  if (!outputPath || filePaths.length === 0) throw new Error(USAGE);
   const runs = filePaths.map(readRun);
   const printer = await launchChromiumPrinter();
   try {
-    const context = createReportContext(runs, printer.printHtml);
-    const pdf = await printRuns(runs, { ...context, settings: { ...context.settings, unit } });
+    const pdf = await printRuns(runs, createReportContext(runs, printer.printHtml));
     await writeFile(outputPath, pdf.bytes);
     console.log(`${outputPath}: runCount=${runs.length}, pageCount=${pdf.pageCount}`);
   } finally {
@@ -57,7 +51,4 @@ async function writeReport(): Promise<void> {
   }
 }
 
-writeReport().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+void runCommand(writeReport);
