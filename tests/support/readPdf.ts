@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 
-/** Returns the title, the bookmarks, and each page's text (in lower case) and image count. */
+/** Returns the title, the bookmarks, and what each page draws. Text is in lower case. */
 export async function readPdf(bytes) {
   const { getDocument, OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const pdf = await getDocument({ data: new Uint8Array(bytes), useSystemFonts: true }).promise;
@@ -9,11 +9,13 @@ export async function readPdf(bytes) {
     range(1, pdf.numPages + 1).map(async (pageNumber) => {
       const page = await pdf.getPage(pageNumber);
       const { items } = await page.getTextContent();
-      const { fnArray } = await page.getOperatorList();
+      const { fnArray, argsArray } = await page.getOperatorList();
+      const getOperands = (operator) => argsArray.filter((_, index) => fnArray[index] === operator);
       const text = items.map(({ str }) => str).join(' ');
       return {
         text: text.replace(/\s+/g, ' ').toLowerCase(),
-        imageCount: fnArray.filter((operator) => operator === OPS.paintImageXObject).length,
+        imageCount: getOperands(OPS.paintImageXObject).length,
+ lineWidths: getOperands(OPS.setLineWidth).flat(),
       };
     }),
   );

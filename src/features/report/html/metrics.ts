@@ -10,7 +10,7 @@ export type Metric = { label: string; quantity: Quantity; note?: string };
 
 export type TileGroup = { title: string; metrics: Metric[] };
 
-const HEADLINE_HEIGHT = 54;
+const HEADLINE_HEIGHT = 57;
 const MIN_SPREAD_METRIC_COUNT = 4;
 const TILE_HEIGHTS = { min: 60, max: 76 };
 const MAX_SHARED_ROW_TILE_COUNT = 6;
