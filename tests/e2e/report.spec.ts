@@ -21,7 +21,9 @@ function expectRoute({ lineWidths, text }) {
   expect(text).toContain('1 2 3 4 runprint ·');
 }
 
-test('acceptance check 9: the PDF of a run has its map, splits and heart-rate chart', async ({ page }) => {
+test('acceptance check 9: the PDF of a run has its map, splits and heart-rate chart', async ({
+  page,
+}) => {
   await openPreview(page, 'fixed');
   await openRunReport(page, 'five-km');
 
@@ -35,7 +37,9 @@ test('acceptance check 9: the PDF of a run has its map, splits and heart-rate ch
   expect(text).toMatch(/heart rate avg 150 · max \d{3} bpm( \d{3}){2,} 0 km/);
 });
 
-test('acceptance check 10: the PDF of an interval run lists its stages with metrics', async ({ page }) => {
+test('acceptance check 10: the PDF of an interval run lists its stages with metrics', async ({
+  page,
+}) => {
   await openPreview(page, 'fixed');
   await openRunReport(page, 'intervals');
 
@@ -49,7 +53,9 @@ test('acceptance check 10: the PDF of an interval run lists its stages with metr
   ]);
 });
 
-test('acceptance check 11: the PDF of a month has totals, 12 listed runs and 12 sections', async ({ page }) => {
+test('acceptance check 11: the PDF of a month has totals, 12 listed runs and 12 sections', async ({
+  page,
+}) => {
   await openPreview(page, 'runs12');
   await getButton(page, 'Previous period').click();
   await openPeriodReport(page);

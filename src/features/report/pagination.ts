@@ -111,9 +111,9 @@ export function paginate<Section extends SectionSize>(
   heights: PageHeights,
 ): Fragment<Section>[][] {
   const tightestPages = breakPages(sections, heights, 0);
-  const candidates = STRETCH_FACTORS.map((stretch) => breakPages(sections, heights, stretch)).filter(
-    (pages) => pages.length === tightestPages.length,
-  );
+  const candidates = STRETCH_FACTORS.map((stretch) =>
+    breakPages(sections, heights, stretch),
+  ).filter((pages) => pages.length === tightestPages.length);
   const pages = least(candidates, (candidate) => measureLargestGap(candidate, heights));
   return (pages ?? tightestPages).map((page, pageIndex) =>
     fillPage(page, getPageHeight(heights, pageIndex)),

@@ -86,5 +86,9 @@ export function createPeriodRenderer(
     );
   }
 
-  return { renderNextChunk, recordPrintedSize, getContents: () => ({ entries, summaryPageCount: summaryPages.length }) };
+  return {
+    renderNextChunk,
+    recordPrintedSize,
+    getContents: () => ({ entries, summaryPageCount: summaryPages.length }),
+  };
 }

@@ -17,7 +17,12 @@ const buildBlock = (minRowHeight, maxRowHeight = minRowHeight) => ({
   minRowHeight,
   maxRowHeight,
 });
-const buildTable = (rowCount) => ({ rowCount, headerHeight: 44, minRowHeight: 16, maxRowHeight: 30 });
+const buildTable = (rowCount) => ({
+  rowCount,
+  headerHeight: 44,
+  minRowHeight: 16,
+  maxRowHeight: 30,
+});
 
 const blocks = fc
   .tuple(fc.integer({ min: 40, max: 500 }), fc.integer({ min: 0, max: 300 }))

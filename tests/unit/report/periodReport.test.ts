@@ -94,13 +94,19 @@ describe('request', () => {
   test('a run that was not requested, such as a duplicate, is left out', async () => {
     const runs = buildFakeRuns(3);
 
-    const pdf = await createReport(buildPeriodRequest(runs.slice(1)), createTestReportContext(runs));
+    const pdf = await createReport(
+      buildPeriodRequest(runs.slice(1)),
+      createTestReportContext(runs),
+    );
 
     expect(pdf.summary).toBe('2026 · 2 runs');
   });
 
   test('a period whose runs were all deleted rejects', async () => {
-    const pendingPdf = createReport(buildPeriodRequest(buildFakeRuns(2)), createTestReportContext([]));
+    const pendingPdf = createReport(
+      buildPeriodRequest(buildFakeRuns(2)),
+      createTestReportContext([]),
+    );
 
     await expect(pendingPdf).rejects.toMatchObject({ code: 'notFound' });
   });

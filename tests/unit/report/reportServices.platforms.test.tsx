@@ -43,7 +43,8 @@ jest.mock('expo-file-system', () => {
       mockFiles.set(this.uri, bytes);
     }
     async copy(destination) {
-      const { uri } = destination instanceof MockFile ? destination : new MockFile(destination, this.name);
+      const { uri } =
+        destination instanceof MockFile ? destination : new MockFile(destination, this.name);
       if (mockFiles.has(uri)) {
         throw Object.assign(new Error('Exists'), { code: 'ERR_DESTINATION_ALREADY_EXISTS' });
       }
@@ -74,7 +75,12 @@ describe('printHtml', () => {
   test('prints A4 at a fixed text size', async () => {
     await services.printHtml('<p>');
 
-    expect(printToFileAsync).toHaveBeenLastCalledWith({ html: '<p>', width: 595, height: 842, textZoom: 100 });
+    expect(printToFileAsync).toHaveBeenLastCalledWith({
+      html: '<p>',
+      width: 595,
+      height: 842,
+      textZoom: 100,
+    });
   });
 
   test('returns the bytes and deletes the printed file', async () => {
@@ -110,7 +116,8 @@ describe('writePdf', () => {
 });
 
 describe('saveToFiles', () => {
-  const saveReport = async () => services.saveToFiles(await services.writePdf('run.pdf', PDF_BYTES));
+  const saveReport = async () =>
+    services.saveToFiles(await services.writePdf('run.pdf', PDF_BYTES));
 
   test('copies the file to the picked directory', async () => {
     expect(await saveReport()).toBe('saved');
@@ -136,7 +143,10 @@ describe('saveToFiles', () => {
   });
 
   test('reports a cancelled picker', async () => {
-    const code = Platform.select({ ios: 'ERR_FILE_PICKING_CANCELLED', android: 'ERR_PICKER_CANCELLED' });
+    const code = Platform.select({
+      ios: 'ERR_FILE_PICKING_CANCELLED',
+      android: 'ERR_PICKER_CANCELLED',
+    });
     Directory.pickDirectoryAsync.mockRejectedValue(Object.assign(new Error('Cancelled'), { code }));
 
     expect(await saveReport()).toBe('cancelled');

@@ -9,7 +9,12 @@ const RUN = buildFakeRun();
 const REQUEST = { kind: 'run', workoutId: RUN.workout.id };
 
 const DURATION_ONLY_RUN = toFakeRun({
-  workout: buildWorkout({ id: RUN.workout.id, distanceM: null, energyKcal: null, avgHeartRate: null }),
+  workout: buildWorkout({
+    id: RUN.workout.id,
+    distanceM: null,
+    energyKcal: null,
+    avgHeartRate: null,
+  }),
   route: [],
   heartRate: [],
   pauses: [],
@@ -72,7 +77,10 @@ describe('content', () => {
       const context = createTestReportContext([RUN], { hideRouteEndsOnReports });
       await createReport(REQUEST, context);
       const [html] = context.printer.mock.calls[0];
-      return html.match(/class="line"\s+d="([^"]+)"/)[1].slice(1).split('L');
+      return html
+        .match(/class="line"\s+d="([^"]+)"/)[1]
+        .slice(1)
+        .split('L');
     };
 
     const [fullPath, trimmedPath] = [await getRoutePath(false), await getRoutePath(true)];

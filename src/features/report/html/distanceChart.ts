@@ -29,7 +29,8 @@ export function createDistanceChartSections(
   const maxDistanceM = max(buckets, ({ distanceM }) => distanceM);
   if (!maxDistanceM) return [];
   const maxDistance = convertDistance(maxDistanceM, unit);
-  const decimalCount = maxDistance < DECIMAL_LIMITS.distance && buckets.length <= DECIMAL_LIMITS.bucketCount ? 1 : 0;
+  const decimalCount =
+    maxDistance < DECIMAL_LIMITS.distance && buckets.length <= DECIMAL_LIMITS.bucketCount ? 1 : 0;
   const maxLabelWidth = LABEL_CHARACTER_WIDTH * (max(buckets, ({ label }) => label.length) ?? 1);
 
   const section = createBlockSection(CHART_HEIGHTS, (height) => {

@@ -90,7 +90,9 @@ function createTwoColumnSection(analysis: RunAnalysis): Section | null {
   const charts = getRunCharts(analysis);
   const canShareRow =
     charts.length > 1 && splits.length > 0 && splits.length <= MAX_SPLIT_COUNT_BESIDE_CHARTS;
-  return canShareRow ? createSplitsBesideChartsSection(createSplitsTable(analysis), charts, unit) : null;
+  return canShareRow
+    ? createSplitsBesideChartsSection(createSplitsTable(analysis), charts, unit)
+    : null;
 }
 
 function createSections(run: ReportRun, options: RunPageOptions): Section[] {
