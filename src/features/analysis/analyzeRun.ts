@@ -20,7 +20,7 @@ import { createStages } from './stages';
 import { cleanDynamics, cleanWorkout } from './storedValues';
 import { getTimeWeightedMean } from './timeWeightedMean';
 import { cleanRoute } from './track';
-import { measureTrack } from './trackDistance';
+import { measureTrack, spansMostOfRun } from './trackDistance';
 
 /** Derives everything that the app shows for one run. See docs/calculations.md. */
 export function analyzeRun(recording: RunRecording, unit: DistanceUnit): RunAnalysis {
@@ -28,9 +28,10 @@ export function analyzeRun(recording: RunRecording, unit: DistanceUnit): RunAnal
   const timeline = createRunTimeline(recording);
   const { durationSec } = timeline;
   const track = cleanRoute(recording.route, timeline);
+  const trackDistance = measureTrack(track, durationSec);
   const distanceSources = {
     samples: cleanDistanceSamples(recording.distanceSamples, timeline),
-    route: measureTrack(track, durationSec),
+    route: spansMostOfRun(track, durationSec) ? trackDistance : null,
     storedTotalM: stored.distanceM,
     durationSec,
   };
@@ -51,7 +52,7 @@ export function analyzeRun(recording: RunRecording, unit: DistanceUnit): RunAnal
       hasIntervals: stages.length > 0,
     },
     unit,
-    route: distance && createMarkedRoute(track, distance, unit),
+    route: trackDistance && createMarkedRoute(track, distance ?? trackDistance, unit),
     splits: distance ? createSplits({ distance, heartRate, elevation }, unit) : [],
     elevationLossM: elevation && getElevationLossM(elevation, elevationGainM ?? 0),
     maxHeartRate: max(heartRate.ys) ?? null,

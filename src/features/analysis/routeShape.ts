@@ -33,7 +33,6 @@ function createMarkers(segments: RouteVertex[][], unit: DistanceUnit): RouteShap
 }
 
 function createSegments(track: Track, distance: Curve): RouteVertex[][] {
-  if (track.points.length < 2) return [];
   const segments = simplifyTrack(track, distance);
   const hasExtent = pairs(segments.flat()).some(
     ([from, to]) => from.lat !== to.lat || from.lon !== to.lon,
@@ -41,7 +40,7 @@ function createSegments(track: Track, distance: Curve): RouteVertex[][] {
   return hasExtent ? segments : [];
 }
 
-/** `distance` is metres by active second. */
+/** `distance` is metres by active second. `track` must not be empty. */
 export function createMarkedRoute(
   track: Track,
   distance: Curve,

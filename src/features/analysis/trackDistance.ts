@@ -13,6 +13,11 @@ const MAX_DETOUR_FACTOR = 3;
 /** `stepsM[index]` leads to the point at `index`. The route does not show `unobserved` steps. */
 type Steps = { timesSec: number[]; stepsM: number[]; unobserved: Set<number> };
 
+/** A shorter route is drawn, but most of the distance measured from it would be an estimate. */
+export function spansMostOfRun({ timesSec }: Track, durationSec: number): boolean {
+  return getLast(timesSec) - timesSec[0] > durationSec / 2;
+}
+
 /** Returns the indices of the samples that follow an unusually long interval. */
 export function findGapIndices(timesSec: number[]): number[] {
   const meanIntervalSec = (getLast(timesSec) - timesSec[0]) / timesSec.length;

@@ -105,6 +105,15 @@ describe('calibration', () => {
     expect(getDurations({ ...buildRecording(), route: [], distanceSamples })).toEqual([]);
   });
 
+  test('a route that ends after five minutes is drawn but gives no splits', () => {
+    const recording = buildRecording();
+    const route = recording.route.slice(0, 300);
+    expect(analyzeRun({ ...recording, route, distanceSamples: [] }, 'km')).toMatchObject({
+      splits: [],
+      route: { segments: [expect.any(Array)] },
+    });
+  });
+
   test.each([2700, 3300])('a treadmill total corrected to %d m scales every split', (distanceM) => {
     const { splits } = analyzeRun(
       { ...buildRecording([[900, 3000]], { distanceM }), route: [] },
