@@ -36,7 +36,8 @@ const DRAWING_WIDTH = 600;
 /** Half the side of a square that covers the image at any rotation. */
 const DRAWING_RADIUS = 520;
 const BLOCK_SIZE = 26;
-const JPEG_QUALITY = 0.7;
+/** Higher than on the phone, to make up for the labels and detail that add weight to a real map. */
+const JPEG_QUALITY = 0.94;
 
 function drawBlocks({ context, palette, random }: Painter): void {
   const offsets = range(-DRAWING_RADIUS, DRAWING_RADIUS, BLOCK_SIZE);

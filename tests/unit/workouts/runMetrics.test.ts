@@ -65,3 +65,12 @@ it('adds the elapsed time of a paused run', () => {
     value: '31:00',
   });
 });
+
+it('names the day of a finish after midnight', () => {
+  const workout = buildWorkout({ start: new Date('2027-01-10T23:50:00+01:00') });
+
+  expect(getRunFacts(workout, [], true)).toContainEqual({
+    label: 'Finish',
+    value: expect.stringMatching(/^Mon 11 Jan.*, 00:15$/),
+  });
+});
