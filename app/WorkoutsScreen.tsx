@@ -59,7 +59,7 @@ export function WorkoutsScreen() {
     <Screen>
       <WorkoutsTitleBar />
       <RunList
-        runs={runsQuery.data}
+        runs={runsQuery.data ?? []}
         header={header}
         placeholder={<RunListPlaceholder query={runsQuery} period={period} />}
         onRefresh={runsQuery.refetch}

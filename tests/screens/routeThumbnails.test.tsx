@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
 import { createFixedRuns, createSpreadRuns } from '@/dev/samples/sampleSets';
@@ -25,7 +25,7 @@ async function launchWith(runs, readRoute) {
   await renderApp(services);
   await screen.findByTestId('period-summary');
   await settleThumbnails();
-  return { getRoute, requestRouteAccess };
+  return { health: services.health, getRoute, requestRouteAccess };
 }
 
 const readNoRoute = async () => null;
@@ -62,6 +62,17 @@ test('rows that scroll past quickly read nothing', async () => {
   await settleThumbnails();
 
   expect(getRoute).toHaveBeenCalledTimes(VISIBLE_ROW_COUNT);
+});
+
+test('another period gets thumbnails after a slow read has emptied the list', async () => {
+  const lastMonthRuns = createSpreadRuns(2, new Date('2026-12-01T00:00'), 10);
+  const { health } = await launchWith([...createFixedRuns(NOW), ...lastMonthRuns]);
+  health.state.latencyMs = 2000;
+
+  await pressButton('Previous period');
+  await screen.findByTestId('run-row-run-0');
+
+  await waitFor(() => expect(screen.getAllByTestId('route-thumbnail')).toHaveLength(2));
 });
 
 test('a return to the foreground reads no route again', async () => {

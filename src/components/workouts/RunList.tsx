@@ -15,7 +15,7 @@ import type { Workout } from '@/src/types/workout';
 import { RunRow } from './RunRow';
 
 type RunListProps = {
-  runs: Workout[] | undefined;
+  runs: Workout[];
   header: ReactElement;
   /** Shown while there are no rows. */
   placeholder: ReactElement;
