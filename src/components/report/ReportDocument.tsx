@@ -11,6 +11,8 @@ import { formatCount } from '@/src/utils/formatMetrics';
 
 import { ReportActions } from './ReportActions';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function ReportDocument({ file, summary, pageCount }: ReportFile) {
   const { PdfViewer } = useServices().report;
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
@@ -20,7 +22,7 @@ export function ReportDocument({ file, summary, pageCount }: ReportFile) {
   return (
     <>
       <AppText variant="caption" color={colors.textSecondary} style={styles.summary}>
-        {`${summary} · ${formatCount(pageCount, 'page')}`}
+        {`${summary} · ${formatCount(pageCount, 'page').replace(' ', NO_BREAK_SPACE)}`}
       </AppText>
       {hasViewerFailed ? (
         <ScrollView contentContainerStyle={styles.message}>

@@ -9,7 +9,9 @@ import { createReportServices } from '@/src/services/printing/createReportServic
 const mockFiles = new Map();
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('react-native-pdf-renderer', () => require('react-native-pdf-renderer/dist/mock'));
+jest.mock('react-native-pdf-renderer', () =>
+  jest.requireActual('react-native-pdf-renderer/dist/mock'),
+);
 
 // Follows the native modules: `copy` keeps the name in a directory and never overwrites.
 jest.mock('expo-file-system', () => {

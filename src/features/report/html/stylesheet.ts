@@ -63,7 +63,7 @@ header { margin-bottom: ${SECTION_GAP}px; }
 h1 { font: 42px/44px ${HEADING}; }
 h2 { font: 20px/22px ${HEADING}; }
 .subtitle { color: ${textSecondary}; overflow: hidden; text-overflow: ellipsis; }
-.brand { align-self: center; padding: 5px 11px 3px; border-radius: 6px; font: 21px/24px ${HEADING};
+.brand { align-self: center; padding: 6px 11px 2px; border-radius: 6px; font: 21px/24px ${HEADING};
   background: ${colors.accent}; color: ${colors.onAccent}; }
 .section-title { height: ${SECTION_TITLE_HEIGHT}px; }
 
