@@ -10,10 +10,10 @@ import { createFixedRuns, createSpreadRuns, ULTRA_PLAN } from '@/dev/samples/sam
 import { launchChromiumPrinter } from '@/dev/server/chromiumPrinter';
 import { getCalendarRange } from '@/src/features/periods/periodRange';
 import { createReport } from '@/src/features/report/createReport';
-import { buildFakeRun, RUN_START } from '@/tests/support/buildFakeRun';
+import { buildSampleRun, RUN_START } from '@/tests/support/buildSampleRun';
 import { readPdf } from '@/tests/support/readPdf';
 
-const LONGEST_RUN = buildFakeRun({ ...ULTRA_PLAN, repetitionCount: 29 });
+const LONGEST_RUN = buildSampleRun({ ...ULTRA_PLAN, repetitionCount: 29 });
 const YEAR = getCalendarRange('year', RUN_START, 1);
 
 let printer;
@@ -61,7 +61,7 @@ const UNIT_SETTINGS = [
 for (const { unit, uses24HourClock } of UNIT_SETTINGS) {
   test(`no content overflows its box in ${unit}`, async ({ page }) => {
     const unreadableRun = {
-      workout: buildFakeRun({ id: 'unreadable' }).workout,
+      workout: buildSampleRun({ id: 'unreadable' }).workout,
       getRecording: () => {
         throw new Error('Malformed recording');
       },
@@ -69,8 +69,8 @@ for (const { unit, uses24HourClock } of UNIT_SETTINGS) {
     const runs = [
       LONGEST_RUN,
       unreadableRun,
-      buildFakeRun({ id: 'half-marathon', distanceM: 21_100, durationSec: 6300 }),
-      buildFakeRun({ id: 'short', distanceM: 300, durationSec: 90, sourceName: 'W'.repeat(300) }),
+      buildSampleRun({ id: 'half-marathon', distanceM: 21_100, durationSec: 6300 }),
+      buildSampleRun({ id: 'short', distanceM: 300, durationSec: 90, sourceName: 'W'.repeat(300) }),
       ...createFixedRuns(new Date(2026, 8, 30)),
     ];
 
@@ -125,13 +125,13 @@ test('a period report has a bookmark for its summary and for each run', async ()
 });
 
 test('the document has a title', async () => {
-  const { title } = await printRuns([buildFakeRun()]);
+  const { title } = await printRuns([buildSampleRun()]);
 
   expect(title).toBe('Workout report: Sunday 11 January 2026, 5.00 km');
 });
 
 test('a source name with markup and another script is printed as text', async () => {
-  const { text } = await printRuns([buildFakeRun({ sourceName: '<b>Бег</b> & Côte' })]);
+  const { text } = await printRuns([buildSampleRun({ sourceName: '<b>Бег</b> & Côte' })]);
 
   expect(text.replaceAll(' ', '')).toContain('recordedby<b>бег</b>&côte');
 });

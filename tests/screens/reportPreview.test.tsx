@@ -4,17 +4,13 @@ import { HealthError } from '@/src/features/health/healthError';
 import { PRINT_TIMEOUT_MS } from '@/src/services/printing/printQueue';
 import { createBlankPdf } from '@/tests/support/createTestReportServices';
 import { createTestServices } from '@/tests/support/createTestServices';
+import { pressButton } from '@/tests/support/homeScreens';
 import { openPeriodReport, openRunReport } from '@/tests/support/openReport';
 import { renderApp, returnToForeground } from '@/tests/support/renderApp';
 
 const ERROR_TITLE = 'Report could not be created';
 
 const hang = () => new Promise(() => undefined);
-
-const pressButton = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-};
 
 async function showRunReport(services) {
   const renderedServices = await renderApp(services);

@@ -1,7 +1,7 @@
 import { createReportContext } from '@/dev/cli/createReportContext';
 import { getCalendarRange } from '@/src/features/periods/periodRange';
 
-import { RUN_START } from './buildFakeRun';
+import { RUN_START } from './buildSampleRun';
 import { createTestMapServices } from './createTestMapServices';
 import { createTestReportServices } from './createTestReportServices';
 

@@ -1,16 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-const EXPORT_ACTION = { nativeEvent: { actionName: 'export' } };
+import { performAccessibilityAction } from './homeScreens';
 
-export async function openRunReport(workoutId = 'five-km') {
-  fireEvent(
-    await screen.findByTestId(`run-row-${workoutId}`),
-    'accessibilityAction',
-    EXPORT_ACTION,
-  );
+export function openRunReport() {
+  return performAccessibilityAction('run-row-five-km', 'export');
 }
 
 export async function openPeriodReport() {
-  await screen.findAllByTestId(/^run-row-/);
-  fireEvent(screen.getByTestId('period-summary'), 'accessibilityAction', EXPORT_ACTION);
+  await screen.findByTestId('run-row-five-km');
+  await performAccessibilityAction('period-summary', 'export');
 }

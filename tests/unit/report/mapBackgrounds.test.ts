@@ -1,10 +1,10 @@
 import { analyzeRun } from '@/src/features/analysis/analyzeRun';
 import { MapMemoryError } from '@/src/features/maps/mapMemoryError';
 import { createMapLoader } from '@/src/features/report/mapBackgrounds';
-import { buildFakeRun } from '@/tests/support/buildFakeRun';
+import { buildSampleRun } from '@/tests/support/buildSampleRun';
 import { createTestReportContext } from '@/tests/support/createTestReportContext';
 
-const { route: ROUTE } = analyzeRun(buildFakeRun().getRecording(), 'km');
+const { route: ROUTE } = analyzeRun(buildSampleRun().getRecording(), 'km');
 const SIZE = { width: 700, height: 400 };
 
 function setUp({ runCount = 1, settings, ...overrides } = {}) {

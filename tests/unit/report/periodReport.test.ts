@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { HealthError } from '@/src/features/health/healthError';
 import { createReport } from '@/src/features/report/createReport';
 import { CHUNK_PAGE_COUNT } from '@/src/features/report/periodRenderer';
-import { buildFakeRun, buildFakeRuns, RUN_START } from '@/tests/support/buildFakeRun';
+import { buildSampleRun, buildSampleRuns, RUN_START } from '@/tests/support/buildSampleRun';
 import {
   buildPeriodRequest,
   createTestReportContext,
@@ -41,9 +41,9 @@ function requireRouteConsent({ health }, isAccepted) {
 
 describe('summary', () => {
   const runs = [
-    buildFakeRun({ id: 'fast', start: addDays(RUN_START, 2), durationSec: 1200 }),
-    buildFakeRun({ id: 'intervals', start: addDays(RUN_START, 1), repetitionCount: 6 }),
-    buildFakeRun({ id: 'long', distanceM: 10_000, durationSec: 3300 }),
+    buildSampleRun({ id: 'fast', start: addDays(RUN_START, 2), durationSec: 1200 }),
+    buildSampleRun({ id: 'intervals', start: addDays(RUN_START, 1), repetitionCount: 6 }),
+    buildSampleRun({ id: 'long', distanceM: 10_000, durationSec: 3300 }),
   ];
 
   test('shows the totals', async () => {
@@ -77,7 +77,7 @@ describe('summary', () => {
   });
 
   test('is printed last and moved to the front', async () => {
-    const { bytes } = await setUp(buildFakeRuns(2)).printReport();
+    const { bytes } = await setUp(buildSampleRuns(2)).printReport();
 
     const pages = (await PDFDocument.load(bytes)).getPages();
     expect(pages.map((page) => page.getWidth())).toEqual([598, 596, 597]);
@@ -86,13 +86,13 @@ describe('summary', () => {
 
 describe('request', () => {
   test('the file name has the first and the last day', async () => {
-    const { fileName } = await setUp(buildFakeRuns(1)).printReport();
+    const { fileName } = await setUp(buildSampleRuns(1)).printReport();
 
     expect(fileName).toBe('runprint-2026-01-01-to-2026-12-31.pdf');
   });
 
   test('a run that was not requested, such as a duplicate, is left out', async () => {
-    const runs = buildFakeRuns(3);
+    const runs = buildSampleRuns(3);
 
     const pdf = await createReport(
       buildPeriodRequest(runs.slice(1)),
@@ -104,7 +104,7 @@ describe('request', () => {
 
   test('a period whose runs were all deleted rejects', async () => {
     const pendingPdf = createReport(
-      buildPeriodRequest(buildFakeRuns(2)),
+      buildPeriodRequest(buildSampleRuns(2)),
       createTestReportContext([]),
     );
 
@@ -123,7 +123,7 @@ describe('request', () => {
 
 describe('unreadable runs', () => {
   test('the run is marked and the others print', async () => {
-    const { context, printText } = setUp(buildFakeRuns(3));
+    const { context, printText } = setUp(buildSampleRuns(3));
     failHeartRateReads(context, new HealthError('unavailable'), ['run-2']);
 
     const text = await printText();
@@ -133,28 +133,28 @@ describe('unreadable runs', () => {
   });
 
   test('the totals still include the run', async () => {
-    const { context, printText } = setUp(buildFakeRuns(3));
+    const { context, printText } = setUp(buildSampleRuns(3));
     failHeartRateReads(context, new HealthError('unavailable'), ['run-2']);
 
     expect(await printText()).toMatch(/Runs 3 Distance 3\.60 km .* details of 1 run could not/);
   });
 
   test.each(['accessDenied', 'locked'])('code %s rejects the report', async (code) => {
-    const { context, printReport } = setUp(buildFakeRuns(3));
+    const { context, printReport } = setUp(buildSampleRuns(3));
     failHeartRateReads(context, new HealthError(code), ['run-2']);
 
     await expect(printReport()).rejects.toMatchObject({ code });
   });
 
   test('three consecutive timeouts reject the report', async () => {
-    const { context, printReport } = setUp(buildFakeRuns(4));
+    const { context, printReport } = setUp(buildSampleRuns(4));
     failHeartRateReads(context, new HealthError('timeout'), ['run-1', 'run-2', 'run-3']);
 
     await expect(printReport()).rejects.toMatchObject({ code: 'timeout' });
   });
 
   test('timeouts with a success between them do not reject', async () => {
-    const { context, printReport } = setUp(buildFakeRuns(4));
+    const { context, printReport } = setUp(buildSampleRuns(4));
     failHeartRateReads(context, new HealthError('timeout'), ['run-1', 'run-2', 'run-4']);
 
     await expect(printReport()).resolves.toMatchObject({ pageCount: 5 });
@@ -163,7 +163,7 @@ describe('unreadable runs', () => {
 
 describe('route consent', () => {
   test.each([true, false])('is requested once when the answer is %s', async (isAccepted) => {
-    const { context, printReport } = setUp(buildFakeRuns(3));
+    const { context, printReport } = setUp(buildSampleRuns(3));
     requireRouteConsent(context, isAccepted);
 
     await printReport();
@@ -172,7 +172,7 @@ describe('route consent', () => {
   });
 
   test('runs without consent have a note in place of the map', async () => {
-    const { context, printText } = setUp(buildFakeRuns(3));
+    const { context, printText } = setUp(buildSampleRuns(3));
     requireRouteConsent(context, true);
 
     const text = await printText();
@@ -182,7 +182,7 @@ describe('route consent', () => {
   });
 
   test('is not requested when every route is readable', async () => {
-    const { context, printReport } = setUp(buildFakeRuns(2));
+    const { context, printReport } = setUp(buildSampleRuns(2));
     const requestRouteAccess = jest.spyOn(context.health, 'requestRouteAccess');
 
     await printReport();
@@ -192,7 +192,7 @@ describe('route consent', () => {
 });
 
 describe('chunks', () => {
-  const runs = buildFakeRuns(2 * CHUNK_PAGE_COUNT + 1);
+  const runs = buildSampleRuns(2 * CHUNK_PAGE_COUNT + 1);
 
   test('each print has a bounded page count', async () => {
     const { context, printReport } = setUp(runs);
@@ -226,7 +226,7 @@ describe('chunks', () => {
   });
 
   test('progress counts runs', async () => {
-    const { context, printReport } = setUp(buildFakeRuns(3));
+    const { context, printReport } = setUp(buildSampleRuns(3));
 
     await printReport();
 
@@ -236,7 +236,7 @@ describe('chunks', () => {
   });
 
   test('a timer can run between two runs', async () => {
-    const { context, printReport } = setUp(buildFakeRuns(2));
+    const { context, printReport } = setUp(buildSampleRuns(2));
     const events = [];
     context.onProgress.mockImplementation(() => {
       events.push('run');

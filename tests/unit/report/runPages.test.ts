@@ -3,9 +3,9 @@ import fc from 'fast-check';
 
 import { analyzeRun } from '@/src/features/analysis/analyzeRun';
 import { renderRunPages } from '@/src/features/report/html/runPages';
-import { buildFakeRun } from '@/tests/support/buildFakeRun';
+import { buildSampleRun } from '@/tests/support/buildSampleRun';
 
-const ANALYSIS = analyzeRun(buildFakeRun({ repetitionCount: 2 }).getRecording(), 'km');
+const ANALYSIS = analyzeRun(buildSampleRun({ repetitionCount: 2 }).getRecording(), 'km');
 
 const OPTIONS = {
   label: 'Workout report',

@@ -1,26 +1,17 @@
-import { toFakeRun } from '@/dev/healthFake';
 import { createReport } from '@/src/features/report/createReport';
-import { buildFakeRun } from '@/tests/support/buildFakeRun';
-import { buildWorkout } from '@/tests/support/buildWorkout';
+import { CONTENT_WIDTH } from '@/src/features/report/html/pageGeometry';
+import { buildSampleRun } from '@/tests/support/buildSampleRun';
 import { createTestReportContext, getPrintedText } from '@/tests/support/createTestReportContext';
 import { createBlankPdf } from '@/tests/support/createTestReportServices';
+import { buildFakeRun } from '@/tests/support/homeScreens';
 
-const RUN = buildFakeRun();
+const RUN = buildSampleRun();
 const REQUEST = { kind: 'run', workoutId: RUN.workout.id };
 
-const DURATION_ONLY_RUN = toFakeRun({
-  workout: buildWorkout({
-    id: RUN.workout.id,
-    distanceM: null,
-    energyKcal: null,
-    avgHeartRate: null,
-  }),
-  route: [],
-  heartRate: [],
-  pauses: [],
-  distanceSamples: [],
-  stages: [],
-  dynamics: null,
+const DURATION_ONLY_RUN = buildFakeRun(RUN.workout.id, '2027-01-10T07:00', {
+  distanceM: null,
+  energyKcal: null,
+  avgHeartRate: null,
 });
 
 async function printText(run, settings) {
@@ -44,11 +35,46 @@ describe('content', () => {
   });
 
   test('a run without heart rate does not mention it', async () => {
-    expect(await printText(buildFakeRun({ avgHeartRate: null }))).not.toMatch(/heart rate|bpm/i);
+    expect(await printText(buildSampleRun({ avgHeartRate: null }))).not.toMatch(/heart rate|bpm/i);
   });
 
   test('a run with only a duration shows its time and no section', async () => {
     expect(await printText(DURATION_ONLY_RUN)).toMatch(/Recorded by Watch Time 25:00 Runprint ·/);
+  });
+
+  test('a run that ends after midnight names that day', async () => {
+    const run = buildSampleRun({ start: new Date(2026, 0, 11, 23, 50) });
+
+    expect(await printText(run)).toContain('23:50 – 00:15 on Monday');
+  });
+
+  test.each([
+    [{ isOnline: async () => false }, 'Map not available offline'],
+    [{ takeSnapshot: () => Promise.reject(new Error('Timeout')) }, 'The map could not be loaded'],
+    [{ takeSnapshot: null }, 'Map not available on this phone'],
+  ])('a route without a map has a note, case %#', async (overrides, expectedNote) => {
+    const context = { ...createTestReportContext([RUN]), ...overrides };
+
+    await createReport(REQUEST, context);
+
+    expect(getPrintedText(context.printer)).toContain(expectedNote);
+  });
+
+  test('the route is drawn inside the bounds that the snapshot reports', async () => {
+    const getStartX = async (offsetFraction) => {
+      const context = createTestReportContext([RUN]);
+      context.takeSnapshot.mockImplementation(async ({ bounds }) => {
+        const offset = offsetFraction * (bounds.east - bounds.west);
+        return {
+          base64: '',
+          bounds: { ...bounds, west: bounds.west + offset, east: bounds.east + offset },
+        };
+      });
+      await createReport(REQUEST, context);
+      return Number(context.printer.mock.calls[0][0].match(/class="line"\s+d="M([^,]+)/)[1]);
+    };
+
+    expect((await getStartX(0)) - (await getStartX(0.1))).toBeCloseTo(0.1 * CONTENT_WIDTH, 1);
   });
 
   test('units follow the settings', async () => {
@@ -59,7 +85,7 @@ describe('content', () => {
   });
 
   test('markup in a source name is escaped', async () => {
-    const text = await printText(buildFakeRun({ sourceName: '<img src="x">' }));
+    const text = await printText(buildSampleRun({ sourceName: '<img src="x">' }));
 
     expect(text).toContain('Recorded by &lt;img src=&quot;x&quot;&gt;');
   });

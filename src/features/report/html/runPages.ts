@@ -1,3 +1,6 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { getRunCharts } from '@/src/features/charts/runCharts';
 import {
   formatRunType,
@@ -44,14 +47,18 @@ const MISSING_ROUTE_NOTICE =
 
 function createHeading(workout: Workout, { label, locale }: RunPageOptions): PageHeading {
   const { start, end, durationSec, sourceName } = workout;
-  const times = [start, end].map((time) => formatClockTime(time, locale.uses24HourClock));
+  const [startTime, endTime] = [start, end].map((time) =>
+    formatClockTime(time, locale.uses24HourClock),
+  );
+  const endDay = isSameDay(start, end) ? '' : ` on ${format(end, 'EEEE')}`;
   const pausedSec = (end.getTime() - start.getTime()) / 1000 - durationSec;
   const pause = pausedSec >= MIN_REPORTED_PAUSE_SEC && ` · ${formatDuration(pausedSec)} paused`;
   return {
     label: `${label} · ${formatRunType(workout)}`,
     title: formatLongDate(start),
     // `bdi` keeps a right-to-left name from reordering the text around it.
-    subtitle: html`${times.join(' – ')}${pause} · Recorded by <bdi>${sourceName}</bdi>`,
+    subtitle: html`${startTime} – ${endTime}${endDay}${pause} · Recorded by
+      <bdi>${sourceName}</bdi>`,
   };
 }
 
