@@ -1,4 +1,4 @@
-import type { TextProps } from 'react-native';
+import { Dimensions, type TextProps } from 'react-native';
 
 type Fiber = { memoizedProps: TextProps | null; return: Fiber | null };
 
@@ -16,6 +16,8 @@ function getMaxFontScale(element: HTMLElement): number {
 /** Scales each `Text` and `TextInput` as a phone's text size setting does. */
 export function emulateFontScale(fontScale: number): void {
   const scaledElements = new WeakSet<HTMLElement>();
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });
 
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {

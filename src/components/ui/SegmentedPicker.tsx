@@ -1,5 +1,5 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { colors, fonts, radius, sizes } from '@/constants/theme';
 
@@ -10,7 +10,16 @@ type SegmentedPickerProps<Value extends string> = {
   style?: ViewStyle;
 };
 
-const FONT_STYLE = { fontFamily: fonts.bodyStrong, fontSize: 13, fontWeight: 'normal' } as const;
+const FONT_SIZE = 13;
+const MAX_FONT_SCALE = 1.15;
+
+/**
+ * The native iOS control ignores the system text size. The library's other implementation follows
+ * it without an upper bound and would clip its labels, so the excess is divided out.
+ */
+function getFontSize(fontScale: number): number {
+  return Platform.OS === 'ios' ? FONT_SIZE : FONT_SIZE * Math.min(1, MAX_FONT_SCALE / fontScale);
+}
 
 export function SegmentedPicker<Value extends string>({
   options,
@@ -19,6 +28,8 @@ export function SegmentedPicker<Value extends string>({
   style,
 }: SegmentedPickerProps<Value>) {
   const labels = options.map(({ label }) => label);
+  const fontSize = getFontSize(useWindowDimensions().fontScale);
+  const fontStyle = { fontFamily: fonts.bodyStrong, fontSize, fontWeight: 'normal' } as const;
 
   return (
     <SegmentedControl
@@ -29,8 +40,8 @@ export function SegmentedPicker<Value extends string>({
       onChange={({ nativeEvent }) => onChange(options[nativeEvent.selectedSegmentIndex].value)}
       tintColor={colors.accent}
       backgroundColor={colors.surfaceRaised}
-      fontStyle={{ ...FONT_STYLE, color: colors.text }}
-      activeFontStyle={{ ...FONT_STYLE, color: colors.onAccent }}
+      fontStyle={{ ...fontStyle, color: colors.text }}
+      activeFontStyle={{ ...fontStyle, color: colors.onAccent }}
       tabStyle={styles.tab}
       sliderStyle={styles.slider}
       style={{ ...styles.control, ...style }}

@@ -1,7 +1,7 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, sizes, spacing } from '@/constants/theme';
@@ -34,7 +34,9 @@ export function ToastMessage({ message, tone }: { message: string; tone: ToastTo
         { marginTop: topInset + HEADER_CLEARANCE, maxWidth: width - 2 * spacing.xl },
       ]}
     >
-      <Icon size={sizes.icon} color={color} weight="fill" />
+      <View>
+        <Icon size={sizes.icon} color={color} weight="fill" />
+      </View>
       <AppText variant="bodyStrong" style={styles.message}>
         {message}
       </AppText>
