@@ -1,7 +1,8 @@
 import path from 'node:path';
 
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
+import { findAccessibilityViolations } from '@/dev/browser/accessibility';
 import { openPreview } from '@/dev/browser/preview';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../output/screenshots');
@@ -16,7 +17,7 @@ async function emulateSafeArea(page: Page): Promise<void> {
   });
 }
 
-/** Captures `output/screenshots/<project>/<name>.png` once `reachState` has finished. */
+/** Captures `output/screenshots/<project>/<name>.png` after `reachState`, and audits the screen. */
 export function defineScreenshot(
   name: string,
   scenarios: string[],
@@ -28,5 +29,6 @@ export function defineScreenshot(
     await reachState(page);
     await page.waitForTimeout(ANIMATION_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+    expect(await findAccessibilityViolations(page)).toEqual([]);
   });
 }
