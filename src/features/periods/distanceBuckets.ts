@@ -7,7 +7,13 @@ import { format } from 'date-fns/format';
 
 import type { Workout } from '@/src/types/workout';
 
-import { countDays, isInRange, MAX_PERIOD_DAY_COUNT, type PeriodRange, type WeekStart } from './periodRange';
+import {
+  countDays,
+  isInRange,
+  MAX_PERIOD_DAY_COUNT,
+  type PeriodRange,
+  type WeekStart,
+} from './periodRange';
 
 export type DistanceBucket = PeriodRange & {
   distanceM: number;
