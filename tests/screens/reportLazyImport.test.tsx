@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openRunReport } from '@/tests/support/openReport';
+import { openRunReport, waitForRunList } from '@/tests/support/openReport';
 import { renderApp } from '@/tests/support/renderApp';
 
 const mockEvaluatedModules = [];
@@ -16,7 +16,7 @@ jest.mock('@/src/features/report/html/markup', () => {
 
 test('the PDF code is evaluated by the first report and not at launch', async () => {
   await renderApp();
-  await screen.findByTestId('run-row-five-km');
+  await waitForRunList();
   expect(mockEvaluatedModules).toEqual([]);
 
   await openRunReport();

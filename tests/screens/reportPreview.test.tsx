@@ -12,6 +12,9 @@ const ERROR_TITLE = 'Report could not be created';
 
 const hang = () => new Promise(() => undefined);
 
+/** Gives unexpected work the time to happen. */
+const waitForPendingWork = () => act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+
 async function showRunReport(services) {
   const renderedServices = await renderApp(services);
   await openRunReport();
@@ -47,6 +50,7 @@ describe('a finished report', () => {
     const { report } = await showRunReport();
 
     await returnToForeground();
+    await waitForPendingWork();
 
     expect(report.printer).toHaveBeenCalledTimes(1);
   });
@@ -125,7 +129,7 @@ describe('a report in progress', () => {
 
     await pressButton('Cancel');
     finishPrint(pdf);
-    await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+    await waitForPendingWork();
 
     expect(screen.queryByText('Creating report')).toBeNull();
     expect(services.report.writePdf).not.toHaveBeenCalled();

@@ -15,7 +15,7 @@ export async function readPdf(bytes) {
       return {
         text: text.replace(/\s+/g, ' ').toLowerCase(),
         imageCount: getOperands(OPS.paintImageXObject).length,
-        lineWidths: getOperands(OPS.setLineWidth).flat(),
+        lineWidths: getOperands(OPS.setGState).map(([entries]) => Object.fromEntries(entries).LW),
       };
     }),
   );
