@@ -36,6 +36,9 @@ const createProject = (platform, testMatch) => ({
     // The precompiled build logs a mixed-worklet error for every row; Metro also uses this path.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    // A second copy of the library would give its gestures the same handler tags as the rows'.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],

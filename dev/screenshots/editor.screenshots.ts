@@ -21,7 +21,7 @@ function defineEditorScreenshot(name: string, reachState: (page: Page) => Promis
 
 async function styleDistanceBlock(page: Page) {
   await openPanel(page, 'Style');
-  await getBlock(page, 'distance').tap();
+  await getBlock(page, 'distance').tap({ force: true });
 }
 
 async function askToLeave(page: Page) {

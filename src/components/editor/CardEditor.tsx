@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCardEditor, type CardEditorSource } from '@/src/hooks/editor/useCardEditor';
 import { useDraftSync } from '@/src/hooks/editor/useDraftSync';
+import { useEditorExport } from '@/src/hooks/editor/useEditorExport';
 import { useLeaveConfirmation } from '@/src/hooks/editor/useLeaveConfirmation';
-import { useCardExport } from '@/src/hooks/useCardExport';
 import type { EditorPanel } from '@/src/types/editor';
 import type { RootNavigation } from '@/src/types/navigation';
 
@@ -33,21 +33,17 @@ export function CardEditor(source: CardEditorSource) {
   const [isStickerOpen, setIsStickerOpen] = useState(false);
 
   const editor = useCardEditor(source);
-  const { exportCard, isExporting, exportView } = useCardExport();
   // Typed text is stored at once; a slider's value is stored when the drag ends.
   const draftSync = useDraftSync(
     source.params,
     editor.state,
     editor.isPreviewing && !isEditingCaption,
   );
-  useLeaveConfirmation(draftSync);
-
-  const exportPhoto = async (action: 'save' | 'share') => {
-    Keyboard.dismiss();
-    const isExported = await exportCard(editor.card, 'photo', action);
-    // The share sheet does not report whether it was cancelled, so only Save counts as saved.
-    if (isExported && action === 'save') draftSync.markSaved();
-  };
+  const { exportImage, isExporting, isSaving, exportView } = useEditorExport(
+    editor.card,
+    draftSync.markSaved,
+  );
+  useLeaveConfirmation(draftSync, isSaving);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.editor}>
@@ -55,8 +51,8 @@ export function CardEditor(source: CardEditorSource) {
         editor={editor}
         isExporting={isExporting}
         onShowDetails={() => navigation.navigate('WorkoutDetail', { workoutId })}
-        onShare={() => exportPhoto('share')}
-        onSave={() => exportPhoto('save')}
+        onShare={() => exportImage('photo', 'share')}
+        onSave={() => exportImage('photo', 'save')}
       />
       <EditorStage
         editor={editor}
@@ -88,7 +84,7 @@ export function CardEditor(source: CardEditorSource) {
           onDismiss={() => setIsStickerOpen(false)}
           onExport={(action) => {
             setIsStickerOpen(false);
-            void exportCard(editor.card, 'sticker', action);
+            void exportImage('sticker', action);
           }}
         />
       )}

@@ -41,6 +41,7 @@ export function EditableBlock({
 }: EditableBlockProps) {
   const { id, scale } = block;
   const { x, y } = getBlockFrame(block, editor.scene);
+  const outlineRadius = block.isPanel ? 0 : CORNER_RADIUS * scale * pointSize;
   const accessibilityProps = useBlockAccessibility(editor, block, onOpenStyle);
   const position = useSharedValue({ x: x * pointSize, y: y * pointSize, scale });
 
@@ -83,7 +84,7 @@ export function EditableBlock({
         <Animated.View
           style={[
             styles.outline,
-            { borderWidth: lineWidth, borderRadius: CORNER_RADIUS * scale * pointSize },
+            { borderWidth: lineWidth, borderRadius: outlineRadius },
             outlineStyle,
           ]}
         />

@@ -10,7 +10,11 @@ type EditorDockProps = PropsWithChildren<{ isAboveKeyboard?: boolean }>;
 export function EditorDock({ isAboveKeyboard = false, children }: EditorDockProps) {
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = isAboveKeyboard ? spacing.md : Math.max(bottom, spacing.xs);
-  return <View style={[styles.dock, { paddingBottom }]}>{children}</View>;
+  return (
+    <View testID="editor-dock" style={[styles.dock, { paddingBottom }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { MagicWandIcon } from 'phosphor-react-native/src/icons/MagicWand';
 import { StickerIcon } from 'phosphor-react-native/src/icons/Sticker';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { CARD_TEMPLATES } from '@/src/features/card/templates/cardTemplates';
@@ -8,6 +8,7 @@ import type { CardEditorModel } from '@/src/hooks/editor/useCardEditor';
 
 import { PanelActionTile } from './PanelActionTile';
 import { PanelFrame } from './PanelFrame';
+import { PanelScrollRow } from './PanelScrollRow';
 import { SavedTemplates } from './SavedTemplates';
 import { TemplatePreview } from './TemplatePreview';
 
@@ -16,7 +17,7 @@ type LayoutPanelProps = { editor: CardEditorModel; onOpenSticker: () => void };
 export function LayoutPanel({ editor, onOpenSticker }: LayoutPanelProps) {
   return (
     <PanelFrame>
-      <View style={styles.row}>
+      <PanelScrollRow>
         <View style={styles.actions}>
           <PanelActionTile
             label="Auto-arrange"
@@ -30,30 +31,18 @@ export function LayoutPanel({ editor, onOpenSticker }: LayoutPanelProps) {
             onPress={onOpenSticker}
           />
         </View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroll}
-          contentContainerStyle={styles.templates}
-        >
-          {CARD_TEMPLATES.map((template) => (
-            <TemplatePreview
-              key={template.id}
-              editor={editor}
-              name={template.name}
-              edit={{ type: 'applyTemplate', template }}
-            />
-          ))}
-          <SavedTemplates editor={editor} />
-        </ScrollView>
-      </View>
+        {CARD_TEMPLATES.map((template) => (
+          <TemplatePreview
+            key={template.id}
+            editor={editor}
+            name={template.name}
+            edit={{ type: 'applyTemplate', template }}
+          />
+        ))}
+        <SavedTemplates editor={editor} />
+      </PanelScrollRow>
     </PanelFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
-  actions: { gap: spacing.sm, paddingBottom: spacing.sm },
-  scroll: { marginRight: -spacing.screen },
-  templates: { gap: spacing.xs, paddingRight: spacing.screen },
-});
+const styles = StyleSheet.create({ actions: { gap: spacing.sm, paddingBottom: spacing.xs } });

@@ -8,7 +8,7 @@ import type { CardEditorModel } from '@/src/hooks/editor/useCardEditor';
 import { useSavedTemplateActions } from '@/src/hooks/editor/useSavedTemplateActions';
 
 import { TemplatePreview } from './TemplatePreview';
-import { TemplateTile, TILE_PICTURE_SIZE } from './TemplateTile';
+import { TemplateTile, TILE_PICTURE_HEIGHT } from './TemplateTile';
 
 /** The runner's own templates, followed by the tile that adds the current card to them. */
 export function SavedTemplates({ editor }: { editor: CardEditorModel }) {
@@ -48,14 +48,14 @@ const styles = StyleSheet.create({
   saved: { flexDirection: 'row' },
   delete: {
     width: sizes.touchTarget,
-    height: TILE_PICTURE_SIZE,
+    height: TILE_PICTURE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     marginRight: -spacing.sm,
   },
   add: {
-    width: 0.75 * TILE_PICTURE_SIZE,
-    height: TILE_PICTURE_SIZE,
+    width: 0.75 * TILE_PICTURE_HEIGHT,
+    height: TILE_PICTURE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surfaceRaised,

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { radius, spacing } from '@/constants/theme';
-import { CardBlockView } from '@/src/components/card/CardBlockView';
+import { CardBlockLayer } from '@/src/components/card/CardBlockLayer';
 import { getBlockFrame } from '@/src/features/card/blockGeometry';
 import { getBoundingRect } from '@/src/features/card/rects';
 import { fitCardViewport } from '@/src/features/editor/cardViewport';
@@ -20,8 +20,7 @@ export function StickerPreview({ blocks, scene }: { blocks: CardBlock[]; scene: 
     width: window.width - 2 * spacing.screen,
     height: window.height * HEIGHT_FRACTION,
   };
-  const frames = blocks.map((block) => getBlockFrame(block, scene));
-  const bounds = getBoundingRect(frames);
+  const bounds = getBoundingRect(blocks.map((block) => getBlockFrame(block, scene)));
   const { origin, pointSize } = fitCardViewport(bounds, size, PADDING);
 
   return (
@@ -39,20 +38,12 @@ export function StickerPreview({ blocks, scene }: { blocks: CardBlock[]; scene: 
         </Defs>
         <Rect {...size} fill="url(#checkerboard)" />
       </Svg>
-      {blocks.map((block, index) => (
-        <View
-          key={block.id}
-          style={[
-            styles.block,
-            {
-              left: origin.x + (frames[index].x - bounds.x) * pointSize,
-              top: origin.y + (frames[index].y - bounds.y) * pointSize,
-            },
-          ]}
-        >
-          <CardBlockView block={block} scene={scene} pointSize={pointSize} />
-        </View>
-      ))}
+      <CardBlockLayer
+        blocks={blocks}
+        scene={scene}
+        pointSize={pointSize}
+        origin={{ x: bounds.x - origin.x / pointSize, y: bounds.y - origin.y / pointSize }}
+      />
     </View>
   );
 }
@@ -63,5 +54,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: CHECKERBOARD_COLORS[0],
   },
-  block: { position: 'absolute' },
 });

@@ -4,9 +4,11 @@ import { areStatesEqual } from '@/src/features/editor/history';
 import type { CardEditorModel } from '@/src/hooks/editor/useCardEditor';
 import type { CardEdit } from '@/src/types/editor';
 
-import { TemplateTile, TILE_PICTURE_SIZE } from './TemplateTile';
+import { TemplateTile, TILE_PICTURE_HEIGHT } from './TemplateTile';
 
 type TemplatePreviewProps = { editor: CardEditorModel; name: string; edit: CardEdit };
+
+const MAX_TILE_ASPECT_RATIO = 4 / 3;
 
 /** Shows the card that `edit` would produce, and applies it on a tap. */
 export function TemplatePreview({ editor, name, edit }: TemplatePreviewProps) {
@@ -22,7 +24,10 @@ export function TemplatePreview({ editor, name, edit }: TemplatePreviewProps) {
     >
       <CardView
         card={{ ...card, ...result }}
-        width={TILE_PICTURE_SIZE * Math.min(1, scene.size.width / scene.size.height)}
+        width={
+          TILE_PICTURE_HEIGHT *
+          Math.min(scene.size.width / scene.size.height, MAX_TILE_ASPECT_RATIO)
+        }
       />
     </TemplateTile>
   );

@@ -12,8 +12,7 @@ type TemplateTileProps = PropsWithChildren<{
   onPress: () => void;
 }>;
 
-/** The side of the square that a tile's picture fits into. */
-export const TILE_PICTURE_SIZE = 112;
+export const TILE_PICTURE_HEIGHT = 116;
 
 export function TemplateTile({
   name,
@@ -50,7 +49,7 @@ const RING_WIDTH = 2;
 
 const styles = StyleSheet.create({
   tile: { minWidth: sizes.touchTarget, alignItems: 'center', gap: spacing.xs },
-  slot: { height: TILE_PICTURE_SIZE + 2 * RING_WIDTH, justifyContent: 'center' },
+  slot: { height: TILE_PICTURE_HEIGHT + 2 * RING_WIDTH, justifyContent: 'center' },
   ring: {
     borderRadius: spacing.sm + RING_WIDTH,
     borderWidth: RING_WIDTH,

@@ -1,7 +1,8 @@
+import type { CardScene } from '@/src/types/card';
 import type { BlockPlacement, SnapGuides } from '@/src/types/editor';
 import type { Point, Rect, Size } from '@/src/types/geometry';
 
-import { getGroupBounds, scaleGroup, translateGroup } from './placements';
+import { getGroupBounds, getPlacementIds, scaleGroup, translateGroup } from './placements';
 import { NO_GUIDES, snapRect } from './snapping';
 
 /** The total movement of the fingers since a gesture began. `offset` is in card points. */
@@ -16,6 +17,29 @@ export type BlockGesture = {
   snapThreshold: number;
   cardSize: Size;
 };
+
+/** In screen points. */
+const SNAP_DISTANCE = 6;
+
+/** `targets` snap to the margins, the card's edges and centre, and the other `placements`. */
+export function createBlockGesture(
+  targets: BlockPlacement[],
+  placements: BlockPlacement[],
+  { size, contentArea }: Pick<CardScene, 'size' | 'contentArea'>,
+  pointSize: number,
+): BlockGesture {
+  'worklet';
+  const targetIds = getPlacementIds(targets);
+  const otherFrames = placements
+    .filter(({ id }) => !targetIds.includes(id))
+    .map(({ frame }) => frame);
+  return {
+    targets,
+    cardSize: size,
+    snapRects: [contentArea, { x: 0, y: 0, ...size }, ...otherFrames],
+    snapThreshold: SNAP_DISTANCE / pointSize,
+  };
+}
 
 /** Returns where `transform` puts the targets. A drag snaps; a pinch does not. */
 export function resolveBlockGesture(

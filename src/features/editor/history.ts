@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 export type History<State> = {
   past: State[];
   present: State;
@@ -8,12 +10,15 @@ export type History<State> = {
 
 export const MAX_UNDO_STEPS = 100;
 
-const roundNumber = (_key: string, value: unknown) =>
-  typeof value === 'number' ? Math.round(value * 1e6) : value;
+function normalizeValue(_key: string, value: unknown): unknown {
+  if (typeof value === 'number') return Math.round(value * 1e6);
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(sort(Object.entries(value), ([key]) => key));
+}
 
-/** Ignores rounding errors. States are JSON data whose keys keep their order. */
+/** Compares JSON data, ignoring the order of keys and rounding errors. */
 export function areStatesEqual<State>(first: State, second: State): boolean {
-  return JSON.stringify(first, roundNumber) === JSON.stringify(second, roundNumber);
+  return JSON.stringify(first, normalizeValue) === JSON.stringify(second, normalizeValue);
 }
 
 export function createHistory<State>(present: State): History<State> {

@@ -8,6 +8,11 @@ export function getPlacement(block: CardBlock, scene: CardScene): BlockPlacement
   return { id: block.id, frame: getBlockFrame(block, scene), scale: block.scale };
 }
 
+export function getPlacementIds(placements: BlockPlacement[]): string[] {
+  'worklet';
+  return placements.map(({ id }) => id);
+}
+
 export function getGroupBounds(placements: BlockPlacement[]): Rect {
   'worklet';
   return getBoundingRect(placements.map(({ frame }) => frame));

@@ -5,21 +5,21 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '@/src/contexts/servicesContext';
 import {
+  createBlockGesture,
   IDENTITY_TRANSFORM,
   resolveBlockGesture,
   type BlockGesture,
 } from '@/src/features/editor/blockGesture';
 import { toCardPoint, type CardViewport } from '@/src/features/editor/cardViewport';
 import { findBlockAt, findDragTargets, findPinchTargets } from '@/src/features/editor/hitTesting';
-import { getPlacement } from '@/src/features/editor/placements';
-import { getCardSnapRects, hasNewGuide, NO_GUIDES } from '@/src/features/editor/snapping';
+import { getPlacement, getPlacementIds } from '@/src/features/editor/placements';
+import { hasNewGuide, NO_GUIDES } from '@/src/features/editor/snapping';
 import type { BlockPlacement } from '@/src/types/editor';
 
 import type { CardEditorModel } from './useCardEditor';
 import { useTransformGesture } from './useTransformGesture';
 
 /** In screen points. */
-const SNAP_DISTANCE = 6;
 const MAX_TAP_DISTANCE = 10;
 
 /**
@@ -34,8 +34,8 @@ export function useBlockGestures(
   const { card } = useServices();
   const { scene, visibleBlocks, selectedIds, selectBlocks, toggleSelection, commitEdit } = editor;
   const placements = visibleBlocks.map((block) => getPlacement(block, scene));
-  const cardSnapRects = getCardSnapRects(scene);
-  const cardSize = scene.size;
+  // Worklets copy what they capture, so they get these fields and not the whole scene.
+  const cardAreas = { size: scene.size, contentArea: scene.contentArea };
 
   const activeGesture = useSharedValue<BlockGesture | null>(null);
   const livePlacements = useSharedValue<BlockPlacement[]>([]);
@@ -47,7 +47,7 @@ export function useBlockGestures(
 
   const playHaptic = () => card.playSnapHaptic();
   const commitPlacements = (finalPlacements: BlockPlacement[]) => {
-    const movedIds = finalPlacements.map(({ id }) => id);
+    const movedIds = getPlacementIds(finalPlacements);
     // A moved selection keeps its order, whose first block is the source of the style.
     selectBlocks(selectedIds.includes(movedIds[0]) ? selectedIds : movedIds);
     commitEdit({ type: 'placeBlocks', placements: finalPlacements });
@@ -63,18 +63,10 @@ export function useBlockGestures(
       const targets = findTargets(placements, selectedIds, origin);
       if (targets.length === 0) return false;
 
-      const otherFrames = placements
-        .filter((placement) => !targets.includes(placement))
-        .map(({ frame }) => frame);
-      const gesture = {
-        targets,
-        cardSize,
-        snapRects: [...cardSnapRects, ...otherFrames],
-        snapThreshold: SNAP_DISTANCE / viewport.pointSize,
-      };
+      const gesture = createBlockGesture(targets, placements, cardAreas, viewport.pointSize);
       activeGesture.set(gesture);
       hasTransformed.set(true);
-      highlightedIds.set(targets.map(({ id }) => id));
+      highlightedIds.set(getPlacementIds(targets));
       livePlacements.set(targets);
       // A block that already rests on a guide has not just snapped.
       guides.set(resolveBlockGesture(gesture, IDENTITY_TRANSFORM).guides);

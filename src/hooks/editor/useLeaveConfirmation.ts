@@ -5,6 +5,7 @@ import type { DialogOptions } from '@/src/components/ui/DialogSheet';
 import { useDialog } from '@/src/contexts/dialogContext';
 import { MAX_DRAFT_COUNT } from '@/src/features/drafts/draftStore';
 import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
+import { useToast } from '@/src/hooks/useToast';
 
 import type { DraftSync } from './useDraftSync';
 
@@ -18,12 +19,16 @@ const LEAVE_DIALOG: DialogOptions<'keep' | 'discard'> = {
 };
 
 /** Asks before the Back button, the iOS swipe or the Android back gesture leaves unsaved changes. */
-export function useLeaveConfirmation(draftSync: DraftSync): void {
+export function useLeaveConfirmation(draftSync: DraftSync, isSaving: boolean): void {
   const navigation = useNavigation();
   const showDialog = useDialog();
+  const showToast = useToast();
   const runExclusively = useExclusiveTask();
 
-  usePreventRemove(draftSync.hasUnsavedChanges, ({ data }) => {
+  usePreventRemove(draftSync.hasUnsavedChanges || isSaving, ({ data }) => {
+    // Leaving would unmount the view that is being captured.
+    if (isSaving) return showToast('Your card is still being saved.', 'info');
+
     void runExclusively(async () => {
       Keyboard.dismiss();
       const choice = await showDialog(LEAVE_DIALOG);
