@@ -21,7 +21,7 @@ function defineEditorScreenshot(name: string, reachState: (page: Page) => Promis
 
 async function styleDistanceBlock(page: Page) {
   await openPanel(page, 'Style');
-  await getBlock(page, 'distance').tap({ force: true });
+  await getBlock(page, 'distance').tap();
 }
 
 async function askToLeave(page: Page) {
@@ -44,6 +44,12 @@ defineEditorScreenshot('own-template', async (page) => {
   await getButton(page, 'Keep as my template').click();
   await getButton(page, 'Delete Mine 1').waitFor();
   await getButton(page, 'Keep as my template').scrollIntoViewIfNeeded();
+});
+
+defineEditorScreenshot('delete-template', async (page) => {
+  await openPanel(page, 'Layout');
+  await getButton(page, 'Keep as my template').click();
+  await getButton(page, 'Delete Mine 1').click();
 });
 
 defineEditorScreenshot('dragging', async (page) => {
@@ -84,6 +90,18 @@ defineEditorScreenshot('story', async (page) => {
   await page.getByText('9:16').click();
 });
 
+defineEditorScreenshot('framing', async (page) => {
+  await openPanel(page, 'Photo');
+  await page.getByText('1:1').click();
+  await waitForCardAtRest(page);
+  const { x, y } = await getCenter(getCardCanvas(page));
+  const endTouch = await startTouch(page, [
+    { from: { x: x - 40, y }, to: { x: x - 90, y: y + 40 } },
+    { from: { x: x + 40, y }, to: { x: x + 90, y: y + 40 } },
+  ]);
+  await endTouch();
+});
+
 defineEditorScreenshot('sticker', async (page) => {
   await openPanel(page, 'Layout');
   await getButton(page, 'Sticker').click();
@@ -95,6 +113,22 @@ defineEditorScreenshot('draft-offer', async (page) => {
   await askToLeave(page);
   await getButton(page, 'Keep draft').click();
   await getRunRow(page, WORKOUT_ID).click();
+});
+
+defineEditorScreenshot('photo-gone', async (page) => {
+  await askToLeave(page);
+  await getButton(page, 'Keep draft').click();
+  await page.evaluate(() => caches.delete('photos'));
+  await page.reload();
+  await getRunRow(page, WORKOUT_ID).click();
+  await getButton(page, 'Continue draft').click();
+  await getButton(page, 'Pick a photo').waitFor();
+});
+
+defineScreenshot('editor-storage-full', ['fixed', 'storageFull'], async (page) => {
+  await openEditor(page, WORKOUT_ID);
+  await openPanel(page, 'Style');
+  await page.getByRole('radio', { name: 'Lime' }).click();
 });
 
 defineScreenshot('editor-unreadable-photo', ['fixed'], async (page) => {

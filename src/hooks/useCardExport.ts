@@ -8,7 +8,7 @@ import type { ExportedFile } from '@/src/types/services';
 import { useCardCapture } from './useCardCapture';
 import { useToast } from './useToast';
 
-type ExportKind = 'photo' | 'sticker';
+export type ExportKind = 'photo' | 'sticker';
 export type ExportAction = 'save' | 'share' | 'copy';
 
 /** A small photo can be saved in less time than a double tap takes. */

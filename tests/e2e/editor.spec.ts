@@ -62,7 +62,7 @@ test('acceptance check 6: "Apply to all visible" leaves a hidden block unchanged
 }) => {
   await toggleBlock(page, 'Calories');
   await openPanel(page, 'Style');
-  await getBlock(page, 'distance').tap({ force: true });
+  await getBlock(page, 'distance').tap();
   await page.getByRole('radio', { name: 'Red' }).tap();
   await dragSlider(page, 'Opacity', 0.55, 0.4);
   await expectBlockStyle(page, 'pace', WHITE, 0.55);
@@ -108,7 +108,7 @@ test('a guide shows while a block is snapped to the centre, until the finger lif
 });
 
 test('a pinch beside the selected block scales it up to 3x, as one undo step', async ({ page }) => {
-  await getBlock(page, 'distance').tap({ force: true });
+  await getBlock(page, 'distance').tap();
   const { width } = await getBlockBounds(page, 'distance');
   const { x, y } = await getCenter(getCardCanvas(page));
 
@@ -125,7 +125,7 @@ test('a pinch beside the selected block scales it up to 3x, as one undo step', a
 
 test('a long press adds a block to the selection', async ({ page }) => {
   await openPanel(page, 'Align');
-  await getBlock(page, 'distance').tap({ force: true });
+  await getBlock(page, 'distance').tap();
 
   await longPress(getBlock(page, 'route'));
 

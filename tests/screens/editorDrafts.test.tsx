@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { PhotoError } from '@/src/features/card/photoError';
 import baseFieldsRecord from '@/tests/fixtures/draftWithBaseFields.json';
@@ -6,6 +6,7 @@ import { createTestServices } from '@/tests/support/createTestServices';
 import {
   DRAFT_KEY,
   dragBlock,
+  flushQueryUpdates,
   getBlockPlacement,
   getStoredDraft,
   openEditor,
@@ -374,7 +375,7 @@ describe('faults', () => {
     const services = await openEditedCard();
     services.health.state.runs = [];
     await returnToForeground();
-    await act(() => new Promise((resolve) => setTimeout(resolve)));
+    await flushQueryUpdates();
 
     await press('Save');
 

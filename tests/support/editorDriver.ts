@@ -10,9 +10,15 @@ export const DRAFT_KEY = 'draft:five-km';
 const STAGE_LAYOUT = { x: 0, y: 0, width: 392, height: 504 };
 const CARD_FRAME = { x: 16, y: 12, width: 360, height: 480 };
 
+/** React Query notifies components from a timer. */
+export function flushQueryUpdates() {
+  return act(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
 export async function press(label) {
   const control = await screen.findByLabelText(label);
   await act(async () => void fireEvent.press(control));
+  await flushQueryUpdates();
 }
 
 export async function pressRun(workoutId = 'five-km') {
@@ -23,6 +29,7 @@ export async function pressRun(workoutId = 'five-km') {
 export async function waitForEditor() {
   const stage = await screen.findByTestId('editor-stage');
   await act(async () => fireEvent(stage, 'layout', { nativeEvent: { layout: STAGE_LAYOUT } }));
+  await flushQueryUpdates();
 }
 
 export async function waitForList() {

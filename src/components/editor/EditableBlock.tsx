@@ -17,7 +17,7 @@ import type { CardEditorModel } from '@/src/hooks/editor/useCardEditor';
 import type { CardBlock } from '@/src/types/card';
 import type { BlockPlacement } from '@/src/types/editor';
 
-import { EDITOR_TIMING } from './editorTiming';
+import { EDITOR_TIMING, LINE_SHADOW } from './stageStyles';
 
 type EditableBlockProps = {
   editor: CardEditorModel;
@@ -96,5 +96,10 @@ export function EditableBlock({
 const styles = StyleSheet.create({
   positioned: { position: 'absolute', transformOrigin: 'left top', pointerEvents: 'box-none' },
   content: { transformOrigin: 'left top' },
-  outline: { ...StyleSheet.absoluteFill, borderColor: colors.accent, pointerEvents: 'none' },
+  outline: {
+    ...StyleSheet.absoluteFill,
+    borderColor: colors.accent,
+    boxShadow: LINE_SHADOW,
+    pointerEvents: 'none',
+  },
 });

@@ -12,9 +12,9 @@ import { useCropGesture } from '@/src/hooks/editor/useCropGesture';
 
 import { EditableBlock } from './EditableBlock';
 import { EditablePhoto } from './EditablePhoto';
-import { EDITOR_TIMING } from './editorTiming';
 import { FramingOverlay } from './FramingOverlay';
 import { SnapGuideLine } from './SnapGuideLine';
+import { EDITOR_TIMING } from './stageStyles';
 import { StoryGuides } from './StoryGuides';
 
 type EditorStageProps = {

@@ -4,6 +4,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { colors } from '@/constants/theme';
 import type { SnapGuides } from '@/src/types/editor';
 
+import { LINE_SHADOW } from './stageStyles';
+
 type SnapGuideLineProps = {
   axis: keyof SnapGuides;
   guides: SharedValue<SnapGuides>;
@@ -29,5 +31,10 @@ export function SnapGuideLine({ axis, guides, pointSize, lineWidth }: SnapGuideL
 }
 
 const styles = StyleSheet.create({
-  line: { position: 'absolute', backgroundColor: colors.accent, pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    backgroundColor: colors.accent,
+    boxShadow: LINE_SHADOW,
+    pointerEvents: 'none',
+  },
 });

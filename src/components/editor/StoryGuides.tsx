@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderStyle: 'dashed',
     borderColor: 'rgba(255, 255, 255, 0.45)',
-    backgroundColor: 'rgba(0, 0, 0, 0.35)',
+    backgroundColor: 'rgba(0, 0, 0, 0.55)',
     pointerEvents: 'none',
   },
   label: { fontSize: 15, lineHeight: 20 },
