@@ -1,6 +1,6 @@
 import { sort } from 'd3-array';
 
-export type History<State> = {
+type History<State> = {
   past: State[];
   present: State;
   future: State[];
