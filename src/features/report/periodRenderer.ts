@@ -17,7 +17,9 @@ type NumberedRun = ReportRun & { runNumber: number };
 type PeriodChunk = Chunk & { runCount: number };
 
 /** A chunk ends with the run that brings it to this many pages. */
-export const CHUNK_PAGE_COUNT = 20;
+const CHUNK_PAGE_COUNT = 20;
+/** The printer is idle until the first chunk is rendered, so that chunk is short. */
+const FIRST_CHUNK_PAGE_COUNT = 5;
 
 /**
  * Renders the pages of a period report, one chunk at a time. The summary needs the page numbers and
@@ -48,9 +50,10 @@ export function createPeriodRenderer(
   /** Returns null after the final chunk. */
   async function renderNextChunk(): Promise<PeriodChunk | null> {
     const resolutionScale = nextResolutionScale;
+    const chunkPageCount = entries.length === 0 ? FIRST_CHUNK_PAGE_COUNT : CHUNK_PAGE_COUNT;
     const runs: NumberedRun[] = [];
     const runPages: Markup[] = [];
-    while (entries.length < runCount && runPages.length < CHUNK_PAGE_COUNT) {
+    while (entries.length < runCount && runPages.length < chunkPageCount) {
       const workout = workouts[entries.length];
       const run = { ...(await readListedRun(workout)), runNumber: entries.length + 1 };
       const pages = await renderRun(run, resolutionScale);

@@ -12,7 +12,7 @@ import { throwIfCancelled } from './cancellation';
 /** Holds no raw samples. `analysis` is null when the run's details could not be read. */
 export type ReportRun = { workout: Workout; analysis: RunAnalysis | null; isRouteMissing: boolean };
 
-export const MAX_CONSECUTIVE_TIMEOUT_COUNT = 3;
+const MAX_CONSECUTIVE_TIMEOUT_COUNT = 3;
 
 /** Reads the runs of one report, and shows the route consent dialog at most once. */
 export function createRunReader({ health, settings, signal }: ReportContext) {
