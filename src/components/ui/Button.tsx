@@ -53,7 +53,7 @@ export function Button({
       >
         {label}
       </AppText>
-      {isLoading && <ActivityIndicator color={color} style={StyleSheet.absoluteFill} />}
+      {isLoading && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
     </PressableScale>
   );
 }

@@ -23,7 +23,7 @@ export function DistanceBars({ buckets, today }: DistanceBarsProps) {
   });
 
   return (
-    <View style={styles.chart}>
+    <View aria-hidden style={styles.chart}>
       {buckets.map((bucket, index) => (
         <View key={bucket.from} style={styles.column}>
           <View style={styles.track}>
