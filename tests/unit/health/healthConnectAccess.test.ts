@@ -1,28 +1,16 @@
 import { Linking } from 'react-native';
 
-import { createHealthConnectSource } from '@/src/services/health/healthConnect/createHealthConnectSource';
 import {
   addSession,
   buildLocation,
   createNativeError,
   native,
   RECORD_TYPES,
-  resetHealthConnect,
   store,
 } from '@/tests/support/healthConnectStandIn';
 import { listYear } from '@/tests/support/healthRunTimes';
 
-jest.mock('react-native-health-connect', () => ({
-  ...jest.requireActual('react-native-health-connect'),
-  ...jest.requireActual('@/tests/support/healthConnectStandIn').native,
-}));
-
-let health;
-
-beforeEach(() => {
-  resetHealthConnect();
-  health = createHealthConnectSource();
-});
+import { health } from './healthConnectFixture';
 
 describe('access', () => {
   test.each([

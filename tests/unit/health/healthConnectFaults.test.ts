@@ -1,5 +1,4 @@
 import { loadRunRecording } from '@/src/features/health/loadRunRecording';
-import { createHealthConnectSource } from '@/src/services/health/healthConnect/createHealthConnectSource';
 import {
   addAmount,
   addSeries,
@@ -8,7 +7,6 @@ import {
   MALFORMED_ERROR,
   native,
   QUOTA_ERROR,
-  resetHealthConnect,
   store,
 } from '@/tests/support/healthConnectStandIn';
 import {
@@ -18,17 +16,7 @@ import {
   MINUTES_PER_DAY,
 } from '@/tests/support/healthRunTimes';
 
-jest.mock('react-native-health-connect', () => ({
-  ...jest.requireActual('react-native-health-connect'),
-  ...jest.requireActual('@/tests/support/healthConnectStandIn').native,
-}));
-
-let health;
-
-beforeEach(() => {
-  resetHealthConnect();
-  health = createHealthConnectSource();
-});
+import { health } from './healthConnectFixture';
 
 let session;
 

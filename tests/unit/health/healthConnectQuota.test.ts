@@ -1,5 +1,4 @@
 import { loadRunRecording } from '@/src/features/health/loadRunRecording';
-import { createHealthConnectSource } from '@/src/services/health/healthConnect/createHealthConnectSource';
 import {
   addAmount,
   addSeries,
@@ -7,22 +6,11 @@ import {
   buildLocation,
   native,
   QUOTA_ERROR,
-  resetHealthConnect,
   store,
 } from '@/tests/support/healthConnectStandIn';
 import { listYear } from '@/tests/support/healthRunTimes';
 
-jest.mock('react-native-health-connect', () => ({
-  ...jest.requireActual('react-native-health-connect'),
-  ...jest.requireActual('@/tests/support/healthConnectStandIn').native,
-}));
-
-let health;
-
-beforeEach(() => {
-  resetHealthConnect();
-  health = createHealthConnectSource();
-});
+import { health } from './healthConnectFixture';
 
 const RUN_COUNT = 400;
 const RUN_INTERVAL_MIN = 1300;

@@ -1,28 +1,16 @@
 import { Linking } from 'react-native';
 
 import { loadRunRecording } from '@/src/features/health/loadRunRecording';
-import { createHealthKitSource } from '@/src/services/health/healthKit/createHealthKitSource';
 import {
   addSample,
   addWorkout,
   createNativeError,
   native,
-  resetHealthKit,
   store,
 } from '@/tests/support/healthKitStandIn';
 import { advanceCacheClock, listYear } from '@/tests/support/healthRunTimes';
 
-jest.mock('@kingstinct/react-native-healthkit', () => ({
-  ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
-  ...jest.requireActual('@/tests/support/healthKitStandIn').native,
-}));
-
-let health;
-
-beforeEach(() => {
-  resetHealthKit();
-  health = createHealthKitSource();
-});
+import { health } from './healthKitFixture';
 
 describe('access', () => {
   test('a device without HealthKit is unavailable', async () => {

@@ -1,26 +1,14 @@
 import { loadRunRecording } from '@/src/features/health/loadRunRecording';
-import { createHealthKitSource } from '@/src/services/health/healthKit/createHealthKitSource';
 import {
   addWorkout,
   buildActivity,
   buildEvent,
   buildLocation,
   native,
-  resetHealthKit,
 } from '@/tests/support/healthKitStandIn';
 import { getDate, getRange, getTimestamp, listYear } from '@/tests/support/healthRunTimes';
 
-jest.mock('@kingstinct/react-native-healthkit', () => ({
-  ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
-  ...jest.requireActual('@/tests/support/healthKitStandIn').native,
-}));
-
-let health;
-
-beforeEach(() => {
-  resetHealthKit();
-  health = createHealthKitSource();
-});
+import { health } from './healthKitFixture';
 
 const [PAUSE, RESUME, MOTION_PAUSED, MOTION_RESUMED, SEGMENT] = [1, 2, 5, 6, 7];
 

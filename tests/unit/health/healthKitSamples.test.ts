@@ -1,29 +1,17 @@
 import { analyzeRun } from '@/src/features/analysis/analyzeRun';
 import { loadRunRecording } from '@/src/features/health/loadRunRecording';
-import { createHealthKitSource } from '@/src/services/health/healthKit/createHealthKitSource';
 import {
   addSample,
   addWorkout,
   native,
   OTHER_APP,
   PHONE,
-  resetHealthKit,
   setMinuteValues,
   WATCH,
 } from '@/tests/support/healthKitStandIn';
 import { getTimestamp, listYear } from '@/tests/support/healthRunTimes';
 
-jest.mock('@kingstinct/react-native-healthkit', () => ({
-  ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
-  ...jest.requireActual('@/tests/support/healthKitStandIn').native,
-}));
-
-let health;
-
-beforeEach(() => {
-  resetHealthKit();
-  health = createHealthKitSource();
-});
+import { health } from './healthKitFixture';
 
 const DISTANCE = 'DistanceWalkingRunning';
 
