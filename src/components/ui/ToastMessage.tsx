@@ -1,8 +1,7 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes, spacing } from '@/constants/theme';
 
@@ -17,23 +16,11 @@ const TONES = {
 
 export type ToastTone = keyof typeof TONES;
 
-const HEADER_CLEARANCE = sizes.touchTarget + spacing.xxl;
-
 export function ToastMessage({ message, tone }: { message: string; tone: ToastTone }) {
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
   const { Icon, color } = TONES[tone];
-  // The toast library wraps this in React Native's SafeAreaView, which has no effect on Android.
-  const topInset = Platform.OS === 'android' ? insets.top : 0;
 
   return (
-    <FadeInView
-      role="status"
-      style={[
-        styles.toast,
-        { marginTop: topInset + HEADER_CLEARANCE, maxWidth: width - 2 * spacing.xl },
-      ]}
-    >
+    <FadeInView role="status" style={styles.toast}>
       <View>
         <Icon size={sizes.icon} color={color} weight="fill" />
       </View>
