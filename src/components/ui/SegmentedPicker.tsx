@@ -10,6 +10,9 @@ type SegmentedPickerProps<Value extends string> = {
   style?: ViewStyle;
 };
 
+// The native iOS control finds a font by its PostScript name only. With an unknown name it also
+// drops the colour of the selected label.
+const FONT_FAMILY = Platform.OS === 'ios' ? 'Inter-SemiBold' : fonts.bodyStrong;
 const FONT_SIZE = 13;
 const MAX_FONT_SCALE = 1.15;
 
@@ -29,7 +32,7 @@ export function SegmentedPicker<Value extends string>({
 }: SegmentedPickerProps<Value>) {
   const labels = options.map(({ label }) => label);
   const fontSize = getFontSize(useWindowDimensions().fontScale);
-  const fontStyle = { fontFamily: fonts.bodyStrong, fontSize, fontWeight: 'normal' } as const;
+  const fontStyle = { fontFamily: FONT_FAMILY, fontSize, fontWeight: 'normal' } as const;
 
   return (
     <SegmentedControl
