@@ -1,4 +1,12 @@
-import { createContext, useRef, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
 
 import { DialogSheet, type DialogOptions } from '@/src/components/ui/DialogSheet';
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
@@ -6,33 +14,48 @@ import { useRequiredContext } from '@/src/hooks/useRequiredContext';
 /** Resolves with the `value` of the chosen action, or null when the dialog is dismissed. */
 type ShowDialog = <Value extends string>(options: DialogOptions<Value>) => Promise<Value | null>;
 
-const DialogContext = createContext<ShowDialog | null>(null);
+type OpenDialog = {
+  /** Identifies the component that opened the dialog. */
+  ownerId: string;
+  options: DialogOptions<string>;
+  resolve: (value: string | null) => void;
+};
+
+const DialogContext = createContext<Dispatch<SetStateAction<OpenDialog | null>> | null>(null);
 
 export function DialogProvider({ children }: PropsWithChildren) {
-  const [options, setOptions] = useState<DialogOptions<string> | null>(null);
-  const resolveDialog = useRef<((value: string | null) => void) | null>(null);
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
 
-  const showDialog: ShowDialog = (nextOptions) =>
-    new Promise((resolve) => {
-      resolveDialog.current?.(null);
-      resolveDialog.current = (chosenValue) =>
-        resolve(nextOptions.actions.find(({ value }) => value === chosenValue)?.value ?? null);
-      setOptions(nextOptions);
-    });
+  // A dialog that is replaced or removed without a choice counts as dismissed.
+  useEffect(() => () => dialog?.resolve(null), [dialog]);
 
   const closeDialog = (value: string | null) => {
-    resolveDialog.current?.(value);
-    setOptions(null);
+    dialog?.resolve(value);
+    setDialog(null);
   };
 
   return (
-    <DialogContext value={showDialog}>
+    <DialogContext value={setDialog}>
       {children}
-      {options && <DialogSheet {...options} onClose={closeDialog} />}
+      {dialog && <DialogSheet {...dialog.options} onClose={closeDialog} />}
     </DialogContext>
   );
 }
 
+/** A dialog closes when the calling component unmounts, as after health access is revoked. */
 export function useDialog(): ShowDialog {
-  return useRequiredContext(DialogContext, 'DialogContext');
+  const setDialog = useRequiredContext(DialogContext, 'DialogContext');
+  const ownerId = useId();
+
+  useEffect(
+    () => () => setDialog((dialog) => (dialog?.ownerId === ownerId ? null : dialog)),
+    [ownerId, setDialog],
+  );
+
+  return async (options) => {
+    const chosenValue = await new Promise<string | null>((resolve) =>
+      setDialog({ ownerId, options, resolve }),
+    );
+    return options.actions.find(({ value }) => value === chosenValue)?.value ?? null;
+  };
 }

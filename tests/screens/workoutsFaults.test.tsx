@@ -95,6 +95,19 @@ describe('permission', () => {
     expect(getRowIds()).toEqual([]);
   });
 
+  test('revoked while a dialog is open closes the dialog', async () => {
+    const { health, storage } = await renderApp(createTestServices({ runs: [RUN] }));
+    await storage.setItem('draft:run', 'damaged');
+    await pressButton(/Sunday 31 January/);
+    await screen.findByText('Draft cannot be opened');
+    health.state.access = 'denied';
+
+    await returnToForeground();
+
+    await screen.findByText('Health access is off');
+    expect(screen.queryByText('Draft cannot be opened')).toBeNull();
+  });
+
   test('restored after a revocation shows the current runs without an error', async () => {
     const health = await launchWithList();
     health.state.access = 'denied';
