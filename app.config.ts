@@ -73,6 +73,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       { photosPermission: PHOTO_READ_USAGE, cameraPermission: false, microphonePermission: false },
     ],
+    // The app is in English, and a right-to-left layout would mirror the positions of card blocks.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-media-library',
       {

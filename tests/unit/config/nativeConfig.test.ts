@@ -26,7 +26,7 @@ function resolveConfig(mapsKey) {
   const config = JSON.parse(output);
   const { ios, android } = config._internal.modResults;
   const { manifest } = android.manifest;
-  return { config, ios, manifest, application: manifest.application[0] };
+  return { config, ios, android, manifest, application: manifest.application[0] };
 }
 
 const getName = ({ $ }) => $['android:name'];
@@ -51,7 +51,7 @@ const findMapsKey = (application) =>
     'android:value'
   ];
 
-const { config, ios, manifest, application } = resolveConfig('');
+const { config, ios, android, manifest, application } = resolveConfig('');
 
 describe('Android', () => {
   test('the merged manifest has exactly the intended permissions', () => {
@@ -95,6 +95,11 @@ describe('Android', () => {
       )
       .map((activity) => activity.$['android:targetActivity'] ?? getName(activity));
     expect(targets).toEqual(['app.runprint.privacy.PrivacyStatementActivity']);
+  });
+
+  test('a right-to-left system language does not mirror the layout', () => {
+    const { string: strings } = android.strings.resources;
+    expect(strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
   });
 
   test('without a Maps key the app is told that it has none', () => {
