@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '@/constants/theme';
+import { LaunchProgress } from '@/src/components/layout/LaunchProgress';
 import { useServices } from '@/src/contexts/servicesContext';
 import { canReadRuns, useHealthAccess } from '@/src/hooks/queries/healthAccess';
 import type { RootStackParams } from '@/src/types/navigation';
@@ -29,7 +30,7 @@ export function RootNavigator() {
   const { data: access, isFetched } = useHealthAccess();
   const isMotionReduced = useReducedMotion();
   const hasAccess = canReadRuns(access);
-  if (!isFetched) return null;
+  if (!isFetched) return <LaunchProgress />;
 
   return (
     <NavigationContainer
