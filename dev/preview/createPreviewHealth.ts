@@ -81,16 +81,27 @@ async function loadRecordedRuns(today: Date): Promise<FakeRun[]> {
   });
 }
 
+const rejectAsUnavailable = () => Promise.reject(new HealthError('unavailable'));
+
+function failAfterFirstCall(listRuns: HealthSource['listRuns']): HealthSource['listRuns'] {
+  let callCount = 0;
+  return (from, to) => (++callCount === 1 ? listRuns(from, to) : rejectAsUnavailable());
+}
+
 export async function createPreviewHealth(scenarios: Scenarios): Promise<HealthSource> {
   const today = new Date();
   const recordedRuns = await loadRecordedRuns(today);
   const state = { runs: recordedRuns.length > 0 ? recordedRuns : createSampleYear(today) };
   for (const name of scenarios) Object.assign(state, HEALTH_SCENARIOS[name]?.(today));
+  const health = createHealthFake(state);
   return {
-    ...createHealthFake(state),
+    ...health,
     ...(scenarios.has('runDeleted') && {
       getWorkout: () => Promise.reject(new HealthError('notFound')),
     }),
+    ...(scenarios.has('slowAccess') && { getAccess: () => new Promise<never>(() => undefined) }),
+    ...(scenarios.has('accessError') && { getAccess: rejectAsUnavailable }),
+    ...(scenarios.has('refreshError') && { listRuns: failAfterFirstCall(health.listRuns) }),
     openSettings: async () => window.alert('On a phone, this opens the health settings.'),
   };
 }

@@ -11,15 +11,20 @@ import { createPreviewCardServices } from './photos/createPreviewCardServices';
 import { createPreviewReportServices } from './printing/createPreviewReportServices';
 import type { Scenarios } from './scenarios';
 
-const fullStorage: KeyValueStore = {
-  ...AsyncStorage,
-  setItem: () => Promise.reject(new Error('No space left on device')),
-};
+function createPreviewStorage(scenarios: Scenarios): KeyValueStore {
+  return {
+    ...AsyncStorage,
+    ...(scenarios.has('storageFull') && {
+      setItem: () => Promise.reject(new Error('No space left on device')),
+    }),
+    ...(scenarios.has('storageError') && { getItem: () => Promise.reject(new Error('I/O error')) }),
+  };
+}
 
 export async function createPreviewServices(scenarios: Scenarios): Promise<Services> {
   return {
     health: await createPreviewHealth(scenarios),
-    storage: scenarios.has('storageFull') ? fullStorage : AsyncStorage,
+    storage: createPreviewStorage(scenarios),
     system: {
       appVersion: version,
       getLocalePreferences,

@@ -18,3 +18,11 @@ defineScreenshot('onboarding-denied-ios', ['denied'], denyAccess);
 defineScreenshot('onboarding-denied-android', ['denied', 'android'], denyAccess);
 defineScreenshot('onboarding-unavailable', ['unavailable', 'android'], waitForRetry);
 defineScreenshot('onboarding-update-required', ['updateRequired'], waitForRetry);
+defineScreenshot('onboarding-check-failed', ['accessError'], waitForRetry);
+
+defineScreenshot('launch-slow', ['slowAccess'], (page) =>
+  page.getByText(/^Connecting to/).waitFor(),
+);
+defineScreenshot('launch-recovery', ['storageError'], (page) =>
+  getButton(page, 'Restart Runprint').waitFor(),
+);

@@ -25,3 +25,8 @@ defineScreenshot('settings-licence-text', [], async (page) => {
   await openSettingsPage(page, 'Licences');
   await getButton(page, /^Inter,/).tap();
 });
+defineScreenshot('settings-storage-full', ['storageFull'], async (page) => {
+  await openSettings(page);
+  await page.getByText('Miles', { exact: true }).tap();
+  await page.getByText(/could not be stored/).waitFor();
+});

@@ -41,6 +41,12 @@ defineScreenshot('workouts-custom-too-long', [], async (page) => {
 
 defineScreenshot('workouts-loading', ['slow'], (page) => page.getByLabel('Loading runs').waitFor());
 defineScreenshot('workouts-locked', ['locked'], (page) => getButton(page, 'Retry').waitFor());
+defineScreenshot('workouts-refresh-failed', ['refreshError'], async (page) => {
+  await getSummary(page).waitFor();
+  // The browser has no pull to refresh. This event stands for a return to the foreground.
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await getButton(page, 'Retry').waitFor();
+});
 defineScreenshot('workouts-empty', ['empty'], (page) => getSummary(page).waitFor());
 defineScreenshot('workouts-empty-swiped', ['empty'], (page) => swipeLeft(getSummary(page)));
 defineScreenshot('workouts-access-unknown', ['unknown'], (page) =>

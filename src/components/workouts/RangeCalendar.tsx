@@ -45,7 +45,7 @@ export function RangeCalendar({ selection, today, weekStartsOn, onDayPress }: Ra
   const [month, setMonth] = useState(() => parseISO(selection.lastDay));
 
   return (
-    <View>
+    <View style={styles.container}>
       <CalendarMonthStepper month={month} today={today} onChange={setMonth} />
       <Calendar
         hideExtraDays
@@ -64,6 +64,8 @@ export function RangeCalendar({ selection, today, weekStartsOn, onDayPress }: Ra
 }
 
 const styles = StyleSheet.create({
+  // Seven columns of 44 pt need more than a 320 pt screen has inside its margins.
+  container: { marginHorizontal: spacing.xs - spacing.screen },
   // Room for six weeks, so that the arrows stay under the finger from month to month.
   calendar: {
     minHeight: 6 * (sizes.touchTarget + 2 * WEEK_MARGIN) + spacing.xl,
