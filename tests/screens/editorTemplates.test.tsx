@@ -25,6 +25,17 @@ describe('templates', () => {
     expect(tile.getByText('5.00', { includeHiddenElements: true })).toBeTruthy();
   });
 
+  test('no preview decodes the photo at full size', async () => {
+    await openEditor();
+
+    const images = screen.getAllByTestId('photo-image', { includeHiddenElements: true });
+
+    expect(images.length).toBeGreaterThan(CARD_TEMPLATES.length);
+    for (const { props } of images) {
+      expect(props).toMatchObject({ contentFit: 'cover', enforceEarlyResizing: true });
+    }
+  });
+
   test('one tap applies a template', async () => {
     await openEditor();
 

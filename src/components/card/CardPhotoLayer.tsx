@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { getCropRect } from '@/src/features/card/cardCrop';
@@ -6,6 +5,7 @@ import type { CardLayout, ResolvedPhoto } from '@/src/types/card';
 import type { Size } from '@/src/types/geometry';
 
 import { CardDimming } from './CardDimming';
+import { PhotoImage } from './PhotoImage';
 
 type CardPhotoLayerProps = {
   photo: ResolvedPhoto;
@@ -21,12 +21,8 @@ export function CardPhotoLayer({ photo, layout, size }: CardPhotoLayerProps) {
 
   return (
     <View style={styles.layer}>
-      <Image
-        source={photo.uri}
-        contentFit="fill"
-        // A disk cache would keep a copy of the photo after its draft is deleted.
-        cachePolicy="memory"
-        accessibilityIgnoresInvertColors
+      <PhotoImage
+        uri={photo.uri}
         style={{
           position: 'absolute',
           left: -cropRect.x * pixelSize,

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { PhotoImage } from '@/src/components/card/PhotoImage';
 import { getCropRect } from '@/src/features/card/cardCrop';
 import type { CardCrop } from '@/src/types/card';
 import type { EditorState } from '@/src/types/editor';
@@ -36,11 +36,8 @@ export function EditablePhoto({ state, width, liveCrop }: EditablePhotoProps) {
   return (
     <Animated.View style={[styles.layer, cropStyle]}>
       <View style={[styles.layer, { transform: [{ scale: 1 / crop.zoom }] }]}>
-        <Image
-          source={photo.uri}
-          cachePolicy="memory"
-          contentFit="fill"
-          accessibilityIgnoresInvertColors
+        <PhotoImage
+          uri={photo.uri}
           style={{ width: photo.width * imageScale, height: photo.height * imageScale }}
         />
       </View>
