@@ -33,7 +33,9 @@ export function useCardCapture() {
 
   const capturePhoto = async (card: Card): Promise<ExportedFile> => {
     const plan = planPhotoExport(card);
-    const photoUri = await withTimeout(cropPhoto(card.photo.uri, plan.cropRect, plan.pixelSize));
+    const photoUri = plan.isPhotoUnchanged
+      ? card.photo.uri
+      : await withTimeout(cropPhoto(card.photo.uri, plan.cropRect, plan.pixelSize));
     const name = `runprint-${card.content.isoDate}.jpg`;
     return captureRequest(
       { layout: card.layout, plan, photoUri },

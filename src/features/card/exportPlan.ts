@@ -23,6 +23,13 @@ export type ExportPlan = {
   pixelSize: Size;
 };
 
+type PhotoExportPlan = ExportPlan & {
+  /** In whole pixels of the photo. */
+  cropRect: Rect;
+  /** The export shows the whole photo at its own size, so the photo needs no crop or resize. */
+  isPhotoUnchanged: boolean;
+};
+
 export function scaleToPixels({ width, height }: Size, factor: number): Size {
   return {
     width: Math.max(1, Math.round(width * factor)),
@@ -30,8 +37,7 @@ export function scaleToPixels({ width, height }: Size, factor: number): Size {
   };
 }
 
-/** `cropRect` is in whole pixels of the photo. */
-export function planPhotoExport({ layout, content, photo }: Card): ExportPlan & { cropRect: Rect } {
+export function planPhotoExport({ layout, content, photo }: Card): PhotoExportPlan {
   const scene = createCardScene(layout, content, photo);
   const crop = getCropRect(photo, layout.format, layout.crop);
   const shortEdge = Math.min(crop.width, crop.height);
@@ -47,6 +53,8 @@ export function planPhotoExport({ layout, content, photo }: Card): ExportPlan & 
       y: Math.min(Math.round(crop.y), photo.height - cropSize.height),
       ...cropSize,
     },
+    isPhotoUnchanged:
+      factor === 1 && cropSize.width === photo.width && cropSize.height === photo.height,
   };
 }
 

@@ -64,6 +64,23 @@ test('lays the text out at the size of the export', async () => {
   expect(screen.getByText('5.00')).toHaveStyle({ fontSize: 35 * pointSize });
 });
 
+test('does not re-encode a photo that is exported whole', async () => {
+  await startExport(services);
+
+  expect(services.card.cropPhoto).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['cropped', { format: '1:1' }],
+  ['zoomed', { crop: { x: 0.5, y: 0.5, zoom: 1.01 } }],
+  ['reduced', { width: 5712, height: 4284 }],
+  ['enlarged', { width: 40, height: 30 }],
+])('resamples a photo that is exported %s', async (_name, options) => {
+  await startExport(services, { card: buildCard(options) });
+
+  expect(services.card.cropPhoto).toHaveBeenCalledTimes(1);
+});
+
 test('unmounts the full-size card afterwards', async () => {
   await startExport(services);
 
@@ -119,16 +136,18 @@ describe('with save access refused', () => {
 });
 
 describe.each(['cropPhoto', 'captureView', 'saveToLibrary'])('when %s fails', (step) => {
+  const card = buildCard({ format: '1:1' });
+
   beforeEach(() => services.card[step].mockRejectedValueOnce(new Error('No space left on device')));
 
   test('says so', async () => {
-    await startExport(services);
+    await startExport(services, { card });
 
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   });
 
   test('the next attempt works', async () => {
-    await startExport(services);
+    await startExport(services, { card });
     await pressButton('Export');
 
     expect(await screen.findByText('Saved')).toBeOnTheScreen();
@@ -145,7 +164,11 @@ test('gives up on a capture that hangs', async () => {
 
 describe('a sticker', () => {
   test('is copied as a PNG without the photo', async () => {
-    await startExport(services, { kind: 'sticker', action: 'copy' });
+    await startExport(services, {
+      card: buildCard({ format: '1:1' }),
+      kind: 'sticker',
+      action: 'copy',
+    });
 
     expect(services.card.copyImage.mock.calls[0][0].mimeType).toBe('image/png');
     expect(services.card.cropPhoto).not.toHaveBeenCalled();

@@ -1,7 +1,7 @@
 import { METRIC_NAMES } from '@/src/features/card/cardMetrics';
-import type { CardBlock, CardScene } from '@/src/types/card';
+import type { BlockVariant, CardBlock, CardContent, CardMetric, CardScene } from '@/src/types/card';
 
-import { drawTag, type BlockDrawing } from './blockDrawing';
+import { drawTag, type BlockDrawing, type BlockOptions } from './blockDrawing';
 import { drawCaption } from './drawCaption';
 import { drawElevationProfile, drawRoute, drawSplits } from './drawGraphics';
 import { drawQuantity } from './drawQuantity';
@@ -15,14 +15,15 @@ const EMPTY_DRAWING: BlockDrawing = {
   shapes: [],
 };
 
-/** A scene is immutable, and arranging measures each of its blocks many times. */
-const drawingCache = new WeakMap<CardScene, Map<string, BlockDrawing>>();
+/** Content is immutable, and every edit and template preview measures each block many times. */
+const drawingCache = new WeakMap<CardContent, Map<string, BlockDrawing>>();
 
-function createDrawing(block: BlockAppearance, scene: CardScene): BlockDrawing | undefined {
-  const { metric, align, variant = 'standard', minWidth = 0, isPanel = false } = block;
-  const { content, caption } = scene;
-  // A width that was set on a wider card must let the block fit this one at half scale.
-  const options = { align, isPanel, minWidth: Math.min(minWidth, 2 * scene.size.width) };
+function createDrawing(
+  metric: CardMetric,
+  variant: BlockVariant,
+  options: BlockOptions,
+  { content, caption }: CardScene,
+): BlockDrawing | undefined {
   switch (metric) {
     case 'route':
       return content.route && drawRoute(content.route, variant);
@@ -43,9 +44,17 @@ function createDrawing(block: BlockAppearance, scene: CardScene): BlockDrawing |
 
 /** Returns a drawing of size zero when the block's metric has no value. */
 export function drawBlock(block: BlockAppearance, scene: CardScene): BlockDrawing {
-  const drawings = drawingCache.get(scene) ?? new Map<string, BlockDrawing>();
-  const key = [block.metric, block.align, block.variant, block.minWidth, block.isPanel].join();
-  const drawing = drawings.get(key) ?? createDrawing(block, scene) ?? EMPTY_DRAWING;
-  drawingCache.set(scene, drawings.set(key, drawing));
+  const { metric, align, variant = 'standard', isPanel = false } = block;
+  // A width that was set on a wider card must let the block fit this one at half scale.
+  const minWidth = Math.min(block.minWidth ?? 0, 2 * scene.size.width);
+  const caption = metric === 'caption' ? scene.caption : '';
+  const key = [metric, variant, align, isPanel, minWidth, caption].join();
+
+  const drawings = drawingCache.get(scene.content) ?? new Map<string, BlockDrawing>();
+  const drawing =
+    drawings.get(key) ??
+    createDrawing(metric, variant, { align, isPanel, minWidth }, scene) ??
+    EMPTY_DRAWING;
+  drawingCache.set(scene.content, drawings.set(key, drawing));
   return drawing;
 }
