@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { PhotoError } from '@/src/features/card/photoError';
+import { createTestServices } from '@/tests/support/createTestServices';
 import {
   dragBlock,
+  flushQueryUpdates,
   getBlockPlacement,
   getStoredDraft,
   openEditor,
@@ -13,7 +15,7 @@ import {
   waitForEditor,
   waitForList,
 } from '@/tests/support/editorDriver';
-import { renderApp } from '@/tests/support/renderApp';
+import { renderApp, returnToForeground } from '@/tests/support/renderApp';
 
 const moveDistanceToTop = () => dragBlock('Distance', [0, -900]);
 const createPendingPromise = () => new Promise(() => undefined);
@@ -113,6 +115,39 @@ describe('photo pick', () => {
   });
 });
 
+describe("the run's values", () => {
+  const CACHE_EXPIRY_MS = 120_000;
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('include a route that became readable after an earlier visit', async () => {
+    const services = createTestServices();
+    const getRoute = jest.spyOn(services.health, 'getRoute').mockResolvedValue(null);
+    await openEditor(services);
+    await press('Back');
+    await waitForList();
+    getRoute.mockRestore();
+    services.health.state.latencyMs = 20;
+    const readClock = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => readClock() + CACHE_EXPIRY_MS);
+
+    await pressRun();
+
+    await waitForEditor();
+    expect(queryBlock('Route')).toBeOnTheScreen();
+  });
+
+  test('stay on the card while the run is read again', async () => {
+    const { health } = await openEditedCard();
+    jest.spyOn(health, 'getWorkout').mockImplementation(createPendingPromise);
+
+    await returnToForeground();
+
+    await flushQueryUpdates();
+    expect(getBlockPlacement('Distance').top).toBe(0);
+  });
+});
+
 describe('Back', () => {
   test('an untouched card closes without a question and leaves nothing behind', async () => {
     const { card, storage } = await openEditor();
@@ -145,14 +180,15 @@ describe('Back', () => {
     expect(getStoredDraft(services)).not.toBeNull();
   });
 
-  test('does not interrupt a save', async () => {
-    const { card } = await openEditor();
+  test.each(['Save', 'Share'])('does not interrupt %s', async (action) => {
+    const { card, system } = await openEditor();
     card.saveToLibrary.mockImplementation(createPendingPromise);
-    await press('Save');
+    system.shareFile.mockImplementation(createPendingPromise);
+    await press(action);
 
     await press('Back');
 
-    expect(screen.getByText('Your card is still being saved.')).toBeOnTheScreen();
+    expect(screen.getByText('Your image is not ready yet.')).toBeOnTheScreen();
     expect(screen.getByTestId('card-canvas')).toBeOnTheScreen();
   });
 

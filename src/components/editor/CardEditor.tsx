@@ -39,11 +39,11 @@ export function CardEditor(source: CardEditorSource) {
     editor.state,
     editor.isPreviewing && !isEditingCaption,
   );
-  const { exportImage, isExporting, isSaving, exportView } = useEditorExport(
+  const { exportImage, isExporting, exportView } = useEditorExport(
     editor.card,
     draftSync.markSaved,
   );
-  useLeaveConfirmation(draftSync, isSaving);
+  useLeaveConfirmation(draftSync, isExporting);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.editor}>

@@ -19,15 +19,15 @@ const LEAVE_DIALOG: DialogOptions<'keep' | 'discard'> = {
 };
 
 /** Asks before the Back button, the iOS swipe or the Android back gesture leaves unsaved changes. */
-export function useLeaveConfirmation(draftSync: DraftSync, isSaving: boolean): void {
+export function useLeaveConfirmation(draftSync: DraftSync, isExporting: boolean): void {
   const navigation = useNavigation();
   const showDialog = useDialog();
   const showToast = useToast();
   const runExclusively = useExclusiveTask();
 
-  usePreventRemove(draftSync.hasUnsavedChanges || isSaving, ({ data }) => {
+  usePreventRemove(draftSync.hasUnsavedChanges || isExporting, ({ data }) => {
     // Leaving would unmount the view that is being captured.
-    if (isSaving) return showToast('Your card is still being saved.', 'info');
+    if (isExporting) return showToast('Your image is not ready yet.', 'info');
 
     void runExclusively(async () => {
       Keyboard.dismiss();

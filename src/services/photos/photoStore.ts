@@ -69,15 +69,17 @@ function deleteFile(file: File): void {
 }
 
 export async function importPhoto(picked: PickedPhoto): Promise<ResolvedPhoto> {
-  const image = await decodePhoto(picked).catch((error: unknown) => {
-    throw new PhotoError('unreadable', error);
-  });
-  const photo = await storePhoto(image).catch((error: unknown) => {
-    throw new PhotoError('storage', error);
-  });
-  // The picker's copy still has the photo's location.
-  if (picked.uri.includes(PICKER_DIRECTORY)) deleteFile(new File(picked.uri));
-  return photo;
+  try {
+    const image = await decodePhoto(picked).catch((error: unknown) => {
+      throw new PhotoError('unreadable', error);
+    });
+    return await storePhoto(image).catch((error: unknown) => {
+      throw new PhotoError('storage', error);
+    });
+  } finally {
+    // The picker's copy still has the photo's location.
+    if (picked.uri.includes(PICKER_DIRECTORY)) deleteFile(new File(picked.uri));
+  }
 }
 
 export async function getPhotoUri(fileName: string): Promise<string | null> {

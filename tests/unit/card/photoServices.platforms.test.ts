@@ -143,6 +143,14 @@ describe('importing', () => {
     await expect(services.importPhoto(PICKED)).rejects.toMatchObject({ reason: 'unreadable' });
   });
 
+  test("deletes the picker's file when the import fails", async () => {
+    mockManipulator().context.renderAsync.mockRejectedValue(new Error('Corrupted image'));
+    storedUris.add(PICKED.uri);
+
+    await expect(services.importPhoto(PICKED)).rejects.toThrow();
+    expect([...storedUris]).toEqual([]);
+  });
+
   test('reports full storage', async () => {
     mockManipulator().image.saveAsync.mockRejectedValue(new Error('No space left on device'));
 
