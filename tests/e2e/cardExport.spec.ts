@@ -113,6 +113,19 @@ test('the export matches the preview within 0.5 % and has no selection outline',
   expect(findEdges(exported, isLime)).toBeNull();
 });
 
+test('the panels of the Strip template join without a seam', async ({ page }) => {
+  await openCard(page, { image: createImage(1500, 2000, 'black') });
+  await getButton(page, 'Strip template').click();
+  await waitForCardAtRest(page);
+  const [, stripTop] = await getPreviewEdges(page, 'distance');
+
+  for (const source of [await getCardCanvas(page).screenshot(), await saveCard(page)]) {
+    const image = await readImage(source);
+    const rowAboveText = [0.01, stripTop + 0.005, 0.99, stripTop + 0.015];
+    expect(findEdges(image, ([, green]) => green < 228, rowAboveText)).toBeNull();
+  }
+});
+
 test('a photo with an EXIF rotation is exported upright', async ({ page }) => {
   const whiteLeftHalf = {
     input: await createImage(800, 1200, 'white').png().toBuffer(),

@@ -92,6 +92,34 @@ test('acceptance check 7: Auto-arrange stacks the blocks in the lower third with
   expect(hasOverlap(frames)).toBe(false);
 });
 
+/** Moves the distance block away, taps Auto-arrange and counts the block's rendered positions. */
+async function countAutoArrangePositions(page: Page): Promise<number> {
+  await dragBy(getBlock(page, 'distance'), { x: 60, y: -200 });
+  await waitForCardAtRest(page);
+  const positions = await getBlock(page, 'distance').evaluateHandle((block) => {
+    const tops = new Set<number>();
+    const observer = new MutationObserver(() => tops.add(block.getBoundingClientRect().top));
+    observer.observe(document.body, { subtree: true, attributeFilter: ['style'] });
+    return tops.add(block.getBoundingClientRect().top);
+  });
+
+  await getButton(page, 'Auto-arrange').tap();
+  await waitForCardAtRest(page);
+  return positions.evaluate((tops) => tops.size);
+}
+
+test('Auto-arrange moves a block through intermediate positions', async ({ page }) => {
+  expect(await countAutoArrangePositions(page)).toBeGreaterThan(2);
+});
+
+test.describe('with Reduce Motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('Auto-arrange moves a block in one step', async ({ page }) => {
+    expect(await countAutoArrangePositions(page)).toBe(2);
+  });
+});
+
 test('a guide shows while a block is snapped to the centre, until the finger lifts', async ({
   page,
 }) => {

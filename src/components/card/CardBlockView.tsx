@@ -15,18 +15,25 @@ type CardBlockViewProps = {
   pointSize: number;
 };
 
+/** In card points. Opaque panels that only abut leave an antialiased seam between them. */
+const PANEL_OVERLAP = 0.5;
+
 /** Draws a block at its measured size, with no transform. The parent positions it. */
 export function CardBlockView({ block, scene, pointSize }: CardBlockViewProps) {
   const drawing = drawBlock(block, scene);
   const { size, hasBox, shapes, lines } = drawing;
   const scaledPointSize = pointSize * block.scale;
+  const overlap = block.isPanel && block.bgOpacity === 1 ? PANEL_OVERLAP * pointSize : 0;
 
   return (
     <View
       testID={`card-block-${block.metric}`}
       style={[
         styles.block,
-        { width: size.width * scaledPointSize, height: size.height * scaledPointSize },
+        {
+          width: size.width * scaledPointSize + overlap,
+          height: size.height * scaledPointSize + overlap,
+        },
         hasBox && {
           borderRadius: block.isPanel ? 0 : CORNER_RADIUS * scaledPointSize,
           backgroundColor: colord(block.bgColor).alpha(block.bgOpacity).toRgbString(),

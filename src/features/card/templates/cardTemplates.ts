@@ -147,8 +147,8 @@ const POSTER: CardTemplate = {
   id: 'poster',
   name: 'Poster',
   style: WHITE_TEXT,
-  dimming: 0.75,
-  dimmingArea: 'bottom',
+  dimming: 0.7,
+  dimmingArea: 'left',
   groups: [
     {
       horizontal: 'left',
@@ -167,7 +167,7 @@ const STACK: CardTemplate = {
   id: 'stack',
   name: 'Stack',
   style: WHITE_TEXT,
-  dimming: 0.35,
+  dimming: 0.45,
   dimmingArea: 'full',
   groups: [
     {
@@ -227,7 +227,7 @@ const LOGBOOK: CardTemplate = {
       vertical: 'bottom',
       align: 'center',
       width: 156,
-      gap: 1,
+      gap: 1.5,
       isPanel: true,
       rows: [
         { ...TITLE_ROW, isJustified: true, scale: 0.7, style: LIME_PANEL },
