@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { CORNER_RADIUS } from '@/src/features/card/blocks/blockDrawing';
 import { drawBlock } from '@/src/features/card/blocks/drawBlock';
@@ -15,15 +15,15 @@ type CardBlockViewProps = {
   pointSize: number;
 };
 
-/** In card points. Opaque panels that only abut leave an antialiased seam between them. */
-const PANEL_OVERLAP = 0.5;
+/** One screen pixel. Opaque panels that only abut leave an antialiased seam between them. */
+const PANEL_OVERLAP = 1 / PixelRatio.get();
 
 /** Draws a block at its measured size, with no transform. The parent positions it. */
 export function CardBlockView({ block, scene, pointSize }: CardBlockViewProps) {
   const drawing = drawBlock(block, scene);
   const { size, hasBox, shapes, lines } = drawing;
   const scaledPointSize = pointSize * block.scale;
-  const overlap = block.isPanel && block.bgOpacity === 1 ? PANEL_OVERLAP * pointSize : 0;
+  const overlap = block.isPanel && block.bgOpacity === 1 ? PANEL_OVERLAP : 0;
 
   return (
     <View

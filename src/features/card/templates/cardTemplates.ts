@@ -227,7 +227,7 @@ const LOGBOOK: CardTemplate = {
       vertical: 'bottom',
       align: 'center',
       width: 156,
-      gap: 1.5,
+      gap: 1,
       isPanel: true,
       rows: [
         { ...TITLE_ROW, isJustified: true, scale: 0.7, style: LIME_PANEL },
