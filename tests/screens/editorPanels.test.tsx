@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { PhotoError } from '@/src/features/card/photoError';
 import { createTestServices } from '@/tests/support/createTestServices';
@@ -59,6 +60,19 @@ describe('Align', () => {
     await dragSlider('Size', 130, 180);
 
     expect(getBlockPlacement('Distance').size).toBe(180);
+  });
+
+  test("the size slider's thumb returns to the largest size that fits", async () => {
+    await openEditor();
+    await press('Align');
+    await press('All');
+    const getSlider = () => screen.getByTestId('slider-Size', { includeHiddenElements: true });
+    await act(async () => fireEvent(getSlider(), 'valueChange', 300));
+    expect(getSlider()).toHaveProp('value', 300);
+
+    await dragSlider('Size', 300);
+
+    expect(getSlider()).toHaveProp('value', getBlockPlacement('Distance').size);
   });
 });
 
@@ -164,6 +178,16 @@ describe('Blocks', () => {
 });
 
 describe('Photo', () => {
+  test('a vertical panorama is laid out no taller than the window', async () => {
+    const services = createTestServices();
+    services.card.pickPhoto.mockResolvedValue({ uri: 'file:///a.jpg', width: 900, height: 9000 });
+
+    await openEditor(services);
+
+    const { height } = StyleSheet.flatten(screen.getByTestId('card-canvas').props.style);
+    expect(height).toBeLessThan(Dimensions.get('window').height);
+  });
+
   test('Change photo keeps the layout', async () => {
     const services = await openEditor();
     await dragBlock('Distance', [40, -180]);

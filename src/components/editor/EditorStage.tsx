@@ -30,7 +30,7 @@ const OUTLINE_WIDTH = 1.5;
 const GUIDE_WIDTH = 1;
 
 /**
- * The card is laid out at the full width and scaled down to the space that the panels leave, so
+ * The card is laid out to fit the window and scaled down to the space that the panels leave, so
  * that opening a panel animates and decodes no image. Gestures cover the whole stage.
  */
 export function EditorStage({ editor, isFraming, onOpenStyle }: EditorStageProps) {
@@ -40,9 +40,8 @@ export function EditorStage({ editor, isFraming, onOpenStyle }: EditorStageProps
   const { state, scene, visibleBlocks } = editor;
 
   const viewport = fitCardViewport(scene.size, stageSize, STAGE_PADDING);
-  const width = window.width - 2 * STAGE_PADDING.x;
-  const pointSize = width / scene.size.width;
-  const size = { width, height: scene.size.height * pointSize };
+  const { pointSize } = fitCardViewport(scene.size, window, STAGE_PADDING);
+  const size = { width: scene.size.width * pointSize, height: scene.size.height * pointSize };
   const fitScale = viewport.pointSize / pointSize;
   const guideWidth = GUIDE_WIDTH / fitScale;
 
@@ -67,7 +66,7 @@ export function EditorStage({ editor, isFraming, onOpenStyle }: EditorStageProps
         style={styles.stage}
       >
         <Animated.View testID="card-canvas" style={[styles.canvas, size, fitStyle]}>
-          <EditablePhoto state={state} width={width} liveCrop={cropGesture.liveCrop} />
+          <EditablePhoto state={state} width={size.width} liveCrop={cropGesture.liveCrop} />
           <CardDimming layout={state.layout} size={size} />
           <StoryGuides format={state.layout.format} pointSize={pointSize} lineWidth={guideWidth} />
           {visibleBlocks.map((block) => (

@@ -74,7 +74,8 @@ export function LabeledSlider({
           tapToSeek
           testID={`slider-${label}`}
           step={1}
-          value={toPercent(value)}
+          // After a drag past a limit, the change of this prop moves the thumb back.
+          value={percent}
           minimumValue={toPercent(min)}
           maximumValue={toPercent(max)}
           disabled={disabled}
