@@ -17,6 +17,7 @@ const showSection = (workoutId: string, heading?: string) => async (page: Page) 
 
 defineScreenshot('detail', ['fixed'], showSection('five-km'));
 defineScreenshot('detail-offline', ['fixed', 'offline'], showSection('no-heart-rate'));
+defineScreenshot('detail-no-maps-key', ['fixed', 'noMapsKey'], showSection('five-km'));
 defineScreenshot('detail-treadmill', ['fixed'], showSection('treadmill'));
 defineScreenshot('detail-intervals', ['fixed'], showSection('intervals', 'Intervals'));
 defineScreenshot('detail-charts', ['fixed'], showSection('intervals', 'Pace'));

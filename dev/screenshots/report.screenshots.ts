@@ -14,6 +14,12 @@ defineScreenshot('report-run', ['fixed'], showRunReport);
 
 defineScreenshot('report-run-offline', ['fixed', 'offline'], showRunReport);
 
+defineScreenshot('report-run-no-maps-key', ['fixed', 'noMapsKey'], showRunReport);
+
+defineScreenshot('report-run-map-failure', ['fixed', 'mapFailure'], showRunReport);
+
+defineScreenshot('report-run-map-memory-failure', ['fixed', 'mapMemoryFailure'], showRunReport);
+
 defineScreenshot('report-period', ['runs12'], async (page) => {
   await getButton(page, 'Previous period').click();
   await openPeriodReport(page);

@@ -1,20 +1,20 @@
-import { PDFHexString, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+import { PDFHexString, PDFName, type PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 
-export type Bookmark = { title: string; pageIndex: number };
+type OutlineItem = { title: string; page: PDFPage };
 
 /** Adds a flat list of bookmarks (ISO 32000-1, 12.3.3), for which pdf-lib has no method. */
-export function addOutline(document: PDFDocument, bookmarks: Bookmark[]): void {
+export function addOutline(document: PDFDocument, items: OutlineItem[]): void {
   const { context, catalog } = document;
   const outlineRef = context.nextRef();
-  const itemRefs = bookmarks.map(() => context.nextRef());
+  const itemRefs = items.map(() => context.nextRef());
 
-  bookmarks.forEach(({ title, pageIndex }, index) => {
+  items.forEach(({ title, page }, index) => {
     const item = context.obj({
       Title: PDFHexString.fromText(title),
       Parent: outlineRef,
       Prev: itemRefs[index - 1],
       Next: itemRefs[index + 1],
-      Dest: [document.getPage(pageIndex).ref, 'Fit'],
+      Dest: [page.ref, 'Fit'],
     });
     context.assign(itemRefs[index], item);
   });

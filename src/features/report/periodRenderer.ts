@@ -1,18 +1,20 @@
+import { formatPeriodLabel } from '@/src/features/periods/periodLabel';
 import type { PeriodRange } from '@/src/features/periods/periodRange';
 import type { ReportContext } from '@/src/types/report';
 import type { Workout } from '@/src/types/workout';
 import { formatInteger } from '@/src/utils/formatMetrics';
 
-import { yieldToEventLoop } from './cancellation';
+import { throwIfCancelled } from './cancellation';
 import type { Markup } from './html/markup';
+import { PAGE_BODY_HEIGHTS } from './html/pageGeometry';
+import { joinContents, renderPages, type PageContent } from './html/pages';
 import { renderPeriodPages } from './html/periodPages';
-import { renderRunPages } from './html/runPages';
+import { createRunContent } from './html/runPages';
 import { createMapLoader, REPORT_BUDGET_BYTES, RETRY_RESOLUTION_SCALE } from './mapBackgrounds';
+import { countPages } from './pagination';
 import { createPeriodEntry, type PeriodEntry } from './periodBests';
 import type { Chunk } from './printChunk';
-import { createRunReader, type ReportRun } from './runReader';
-
-type NumberedRun = ReportRun & { runNumber: number };
+import { createRunGroupReader, type RunGroup } from './runGroupReader';
 
 type PeriodChunk = Chunk & { runCount: number };
 
@@ -31,49 +33,64 @@ export function createPeriodRenderer(
   context: ReportContext,
 ) {
   const runCount = workouts.length;
-  const { readListedRun } = createRunReader(context);
   const loadMap = createMapLoader(context, runCount);
+  const readNextGroup = createRunGroupReader(workouts, context, (group) =>
+    countPages(createContent(group, 1).sections, PAGE_BODY_HEIGHTS),
+  );
   const entries: PeriodEntry[] = [];
   let runPageCount = 0;
   let summaryPages: Markup[] = [];
   let nextResolutionScale = 1;
 
-  async function renderRun(run: NumberedRun, resolutionScale: number): Promise<Markup[]> {
-    await yieldToEventLoop(context.signal);
-    return renderRunPages(run, {
-      ...context,
-      label: `Run ${formatInteger(run.runNumber)} of ${formatInteger(runCount)}`,
-      loadBackground: (route, size) => loadMap(route, size, resolutionScale),
+  function createContent(group: RunGroup, resolutionScale: number): PageContent {
+    const contents = group.map((run) =>
+      createRunContent(run, {
+        ...context,
+        label: `Run ${formatInteger(run.runNumber)} of ${formatInteger(runCount)}`,
+        loadBackground: (route, size) => loadMap(route, size, resolutionScale),
+      }),
+    );
+    return joinContents(contents);
+  }
+
+  function renderGroup(group: RunGroup, resolutionScale: number): Promise<Markup[]> {
+    throwIfCancelled(context.signal);
+    return renderPages(createContent(group, resolutionScale), formatPeriodLabel(range));
+  }
+
+  function recordEntries(group: RunGroup, pageCount: number): void {
+    group.forEach(({ runNumber, analysis }, index) => {
+      const pageOffset = runPageCount + (index === 0 ? 0 : pageCount - 1);
+      entries.push(createPeriodEntry(workouts[runNumber - 1], analysis, pageOffset));
     });
+    runPageCount += pageCount;
   }
 
   /** Returns null after the final chunk. */
   async function renderNextChunk(): Promise<PeriodChunk | null> {
     const resolutionScale = nextResolutionScale;
     const chunkPageCount = entries.length === 0 ? FIRST_CHUNK_PAGE_COUNT : CHUNK_PAGE_COUNT;
-    const runs: NumberedRun[] = [];
+    const groups: RunGroup[] = [];
     const runPages: Markup[] = [];
-    while (entries.length < runCount && runPages.length < chunkPageCount) {
-      const workout = workouts[entries.length];
-      const run = { ...(await readListedRun(workout)), runNumber: entries.length + 1 };
-      const pages = await renderRun(run, resolutionScale);
-      runs.push(run);
+    while (runPages.length < chunkPageCount) {
+      const group = await readNextGroup();
+      if (!group) break;
+      const pages = await renderGroup(group, resolutionScale);
+      groups.push(group);
       runPages.push(...pages);
-      entries.push(createPeriodEntry(workout, run.analysis, runPageCount));
-      runPageCount += pages.length;
-      context.onProgress({ completedRunCount: entries.length, runCount });
+      recordEntries(group, pages.length);
     }
-    if (runs.length === 0) return null;
+    if (groups.length === 0) return null;
 
     const isFinal = entries.length === runCount;
     if (isFinal) summaryPages = await renderPeriodPages({ ...context, range, entries });
     return {
       pages: [...runPages, ...summaryPages],
-      runCount: runs.length,
+      runCount: groups.flat().length,
       resolutionScale,
       async renderAgain(retryScale) {
         const pages: Markup[] = [];
-        for (const run of runs) pages.push(...(await renderRun(run, retryScale)));
+        for (const group of groups) pages.push(...(await renderGroup(group, retryScale)));
         return isFinal ? [...pages, ...summaryPages] : pages;
       },
     };

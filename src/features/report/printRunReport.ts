@@ -1,7 +1,8 @@
 import type { ReportContext, ReportPdf } from '@/src/types/report';
 
 import { throwIfCancelled } from './cancellation';
-import { renderRunPages } from './html/runPages';
+import { renderPages } from './html/pages';
+import { createRunContent } from './html/runPages';
 import { createMapLoader } from './mapBackgrounds';
 import { createPdfAssembler } from './pdfAssembler';
 import { printChunk } from './printChunk';
@@ -17,11 +18,13 @@ export async function printRunReport(
 
   const loadMap = createMapLoader(context, 1);
   const renderAtScale = (resolutionScale: number) =>
-    renderRunPages(run, {
-      ...context,
-      label: 'Workout report',
-      loadBackground: (route, size) => loadMap(route, size, resolutionScale),
-    });
+    renderPages(
+      createRunContent(run, {
+        ...context,
+        label: 'Workout report',
+        loadBackground: (route, size) => loadMap(route, size, resolutionScale),
+      }),
+    );
   const pages = await renderAtScale(1);
   context.onProgress({ completedRunCount: 1, runCount: 1 });
 

@@ -2,7 +2,8 @@ import { range } from 'd3-array';
 import fc from 'fast-check';
 
 import { analyzeRun } from '@/src/features/analysis/analyzeRun';
-import { renderRunPages } from '@/src/features/report/html/runPages';
+import { renderPages } from '@/src/features/report/html/pages';
+import { createRunContent } from '@/src/features/report/html/runPages';
 import { buildSampleRun } from '@/tests/support/buildSampleRun';
 
 const ANALYSIS = analyzeRun(buildSampleRun({ repetitionCount: 2 }).getRecording(), 'km');
@@ -18,7 +19,9 @@ const OPTIONAL_FIELDS = ['route', 'paceSeries', 'heartRateSeries', 'elevationSer
 
 async function renderSources(overrides) {
   const analysis = { ...ANALYSIS, ...overrides };
-  const pages = await renderRunPages({ workout: analysis.workout, analysis }, OPTIONS);
+  const pages = await renderPages(
+    createRunContent({ workout: analysis.workout, analysis }, OPTIONS),
+  );
   return pages.map(({ source }) => source);
 }
 
@@ -40,14 +43,32 @@ function checkRuns(maxCounts, check) {
   return fc.assert(property, { seed: 5, numRuns: 60 });
 }
 
-test('up to 161 splits and 60 stages take six pages at most', () =>
-  checkRuns({ splits: 161, stages: 60 }, (pages) => expect(pages.length).toBeLessThanOrEqual(6)));
+test('any number of splits and stages takes six pages at most', () =>
+  checkRuns({ splits: 600, stages: 300 }, (pages) => expect(pages.length).toBeLessThanOrEqual(6)));
+
+test.each([
+  [170, 60],
+  [170, 201],
+  [451, 60],
+  [451, 201],
+])('%i splits and %i stages take six pages at most', async (splitCount, stageCount) => {
+  const tables = { splits: buildSplits(splitCount), stages: buildStages(stageCount) };
+
+  expect((await renderSources(tables)).length).toBeLessThanOrEqual(6);
+});
+
+test.each([
+  [{ splits: buildSplits(1000) }, 'the first 450 of 1,000 splits'],
+  [{ stages: buildStages(201) }, 'the first 200 of 201 interval stages'],
+])('a table that is cut says so, case %#', async (tables, expectedNotice) => {
+  expect((await renderSources(tables)).join('')).toContain(expectedNotice);
+});
 
 test('up to a half marathon with 14 stages takes two pages at most', () =>
   checkRuns({ splits: 22, stages: 14 }, (pages) => expect(pages.length).toBeLessThanOrEqual(2)));
 
 test('each split and each stage has one row', () =>
-  checkRuns({ splits: 161, stages: 60 }, (pages, { splits, stages }) => {
+  checkRuns({ splits: 450, stages: 200 }, (pages, { splits, stages }) => {
     const rows = pages.join('').match(/class="row (highlighted)?"/g) ?? [];
     expect(rows).toHaveLength(splits.length + stages.length);
   }));

@@ -115,6 +115,32 @@ describe('content', () => {
     expect(trimmedPath).not.toContain(fullPath.at(-1));
     expect(trimmedPath.length).toBeLessThan(fullPath.length);
   });
+
+  test('hidden route ends have no start or finish symbol', async () => {
+    const context = createTestReportContext([RUN], { hideRouteEndsOnReports: true });
+
+    await createReport(REQUEST, context);
+
+    expect(context.printer.mock.calls[0][0]).not.toMatch(/<circle\s+cx|<rect/);
+  });
+
+  test('the bounds of the map ignore hidden route ends', async () => {
+    const recording = RUN.getRecording();
+    const route = recording.route.map((point, index) => ({
+      ...point,
+      lat: 50 + (0.045 * index) / recording.route.length,
+      lon: 8,
+    }));
+    const run = { ...RUN, getRecording: () => ({ ...recording, route }) };
+    const getLatitudeSpan = async (hideRouteEndsOnReports) => {
+      const context = createTestReportContext([run], { hideRouteEndsOnReports });
+      await createReport(REQUEST, context);
+      const [[{ bounds }]] = context.takeSnapshot.mock.calls;
+      return bounds.north - bounds.south;
+    };
+
+    expect((await getLatitudeSpan(true)) / (await getLatitudeSpan(false))).toBeCloseTo(4.6 / 5);
+  });
 });
 
 describe('file name', () => {
@@ -166,10 +192,17 @@ describe('printing', () => {
     expect((await createReport(REQUEST, context)).pageCount).toBe(1);
   });
 
-  test('any other page count rejects', async () => {
+  test('pages that overflow their paper are all kept', async () => {
     const context = createTestReportContext([RUN]);
     context.printer.mockImplementation(() => createBlankPdf(3));
 
-    await expect(createReport(REQUEST, context)).rejects.toThrow('expectedPageCount=1');
+    expect((await createReport(REQUEST, context)).pageCount).toBe(3);
+  });
+
+  test('a print that lacks a page rejects', async () => {
+    const context = createTestReportContext([buildSampleRun({ repetitionCount: 6 })]);
+    context.printer.mockImplementation(() => createBlankPdf(1));
+
+    await expect(createReport(REQUEST, context)).rejects.toThrow('expectedPageCount=2');
   });
 });

@@ -124,5 +124,5 @@ export function renderPeriodPages(summary: PeriodSummary): Promise<Markup[]> {
     title: formatPeriodLabel(range),
     subtitle: [new Date(range.from), getLastDay(range)].map(formatLongDate).join(' – '),
   };
-  return renderPages(heading, createSections(summary, summaryPageCount));
+  return renderPages({ heading, sections: createSections(summary, summaryPageCount) });
 }

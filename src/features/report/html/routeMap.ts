@@ -27,14 +27,15 @@ const FALLBACK_NOTES: Record<MapFallbackReason, string> = {
 
 const { accent, background, text } = paperColors;
 
+/** Larger than the finish, which covers its centre on a loop. */
 function renderStart({ x, y }: Point): Markup {
   return html`<circle
     cx="${x}"
     cy="${y}"
-    r="6"
+    r="7.5"
     fill="${colors.accent}"
     stroke="${text}"
-    stroke-width="2"
+    stroke-width="1.5"
   />`;
 }
 
@@ -50,7 +51,8 @@ function renderFinish({ x, y }: Point): Markup {
   />`;
 }
 
-function renderRoute({ path, start, finish, markers }: ProjectedRoute, size: Size): Markup {
+function renderRoute(route: ProjectedRoute, size: Size, areEndsHidden: boolean): Markup {
+  const { path, start, finish, markers } = route;
   const distanceMarkers = markers.map(
     ({ x, y, label }) =>
       html`<g class="marker" transform="translate(${x} ${y})">
@@ -61,7 +63,7 @@ function renderRoute({ path, start, finish, markers }: ProjectedRoute, size: Siz
   return html`<svg width="${size.width}" height="${size.height}">
     <path class="line" d="${path}" stroke="${background}" stroke-width="5.5" />
     <path class="line" d="${path}" stroke="${accent}" stroke-width="2.75" />
-    ${distanceMarkers}${renderStart(start)}${renderFinish(finish)}
+    ${distanceMarkers}${!areEndsHidden && [renderStart(start), renderFinish(finish)]}
   </svg>`;
 }
 
@@ -83,7 +85,7 @@ function renderLegend({ unit, areEndsHidden }: RouteMapInput): Markup {
 
 /** The background is loaded while rendering, because pagination decides the map's height. */
 export function createRouteMapSection(input: RouteMapInput, minHeight: number): Section {
-  const { route, loadBackground } = input;
+  const { route, areEndsHidden, loadBackground } = input;
   return createBlockSection({ min: minHeight, max: MAX_MAP_HEIGHT }, async (height) => {
     const size = { width: CONTENT_WIDTH, height: Math.floor(height) - CAPTION_HEIGHT };
     const { image, fallbackReason } = await loadBackground(route, size);
@@ -100,7 +102,7 @@ export function createRouteMapSection(input: RouteMapInput, minHeight: number): 
       : null;
 
     return html`<div class="map" style="height: ${size.height}px">
-        ${imageElement}${renderRoute(projectedRoute, size)}
+        ${imageElement}${renderRoute(projectedRoute, size, areEndsHidden)}
       </div>
       <div class="map-caption note spread">
         ${renderLegend(input)}

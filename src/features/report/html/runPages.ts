@@ -17,16 +17,15 @@ import { formatDuration, formatPace, joinQuantity } from '@/src/utils/formatMetr
 import type { LoadMapBackground } from '../mapBackgrounds';
 import { countPages } from '../pagination';
 import type { ReportRun } from '../runReader';
-import { html, type Markup } from './markup';
+import { html } from './markup';
 import { createHeadlineSection, createTileSections, type Metric } from './metrics';
 import { CONTENT_WIDTH, PAGE_BODY_HEIGHTS } from './pageGeometry';
-import { renderPages, type PageHeading } from './pages';
+import type { PageContent, PageHeading } from './pages';
 import { createRouteMapSection } from './routeMap';
-import { createSplitsTable, createStagesTable } from './runTables';
+import { createSplitsSections, createSplitsTable, createStagesSections } from './runTables';
 import { createBlockSection, createNoticeSection, type Section } from './section';
 import { renderSeriesChart } from './seriesChart';
 import { createSplitsBesideChartsSection } from './splitsBesideCharts';
-import { createTableSection } from './table';
 
 export type RunPageOptions = Pick<ReportContext, 'settings' | 'locale'> & {
   /** Such as "Workout report" or "Run 3 of 12". */
@@ -37,7 +36,6 @@ export type RunPageOptions = Pick<ReportContext, 'settings' | 'locale'> & {
 const CHART_HEIGHTS = { min: 120, max: 240 };
 const MIN_MAP_HEIGHTS = { fullWidth: 320, twoColumns: 210 };
 const MAX_SPLIT_COUNT_BESIDE_CHARTS = 32;
-const MIN_SPLIT_COUNT_FOR_TWO_TRACKS = 8;
 const MIN_REPORTED_PAUSE_SEC = 5;
 
 const UNREADABLE_NOTICE =
@@ -80,15 +78,13 @@ function createMapSections(run: ReportRun, options: RunPageOptions, minHeight: n
 }
 
 function createFullWidthSections(analysis: RunAnalysis): Section[] {
-  const { unit, splits } = analysis;
+  const { unit } = analysis;
   const chartSections = getRunCharts(analysis).map((chart) =>
     createBlockSection(CHART_HEIGHTS, (height) =>
       renderSeriesChart(chart, unit, { width: CONTENT_WIDTH, height }),
     ),
   );
-  if (splits.length === 0) return chartSections;
-  const trackCount = splits.length >= MIN_SPLIT_COUNT_FOR_TWO_TRACKS ? 2 : 1;
-  return [...chartSections, createTableSection(createSplitsTable(analysis), trackCount)];
+  return [...chartSections, ...createSplitsSections(analysis)];
 }
 
 /** Returns null for a run with too few charts or too many splits to set them side by side. */
@@ -108,12 +104,12 @@ function createSections(run: ReportRun, options: RunPageOptions): Section[] {
   const headline = createHeadlineSection(getHeadlineMetrics(workout, unit));
   if (!analysis) return [headline, createNoticeSection(UNREADABLE_NOTICE)];
 
-  const { stages, fastestEfforts, dynamics } = analysis;
+  const { fastestEfforts, dynamics } = analysis;
   const efforts = fastestEfforts.map((effort) => createEffortMetric(effort, unit));
   const arrangeSections = (minMapHeight: number, splitsAndCharts: Section[]) => [
     headline,
     ...createMapSections(run, options, minMapHeight),
-    ...(stages.length > 0 ? [createTableSection(createStagesTable(analysis))] : []),
+    ...createStagesSections(analysis),
     ...splitsAndCharts,
     ...createTileSections([
       { title: 'Fastest efforts', metrics: efforts },
@@ -131,6 +127,6 @@ function createSections(run: ReportRun, options: RunPageOptions): Section[] {
 }
 
 /** The page count does not depend on the result of `options.loadBackground`. */
-export function renderRunPages(run: ReportRun, options: RunPageOptions): Promise<Markup[]> {
-  return renderPages(createHeading(run.workout, options), createSections(run, options));
+export function createRunContent(run: ReportRun, options: RunPageOptions): PageContent {
+  return { heading: createHeading(run.workout, options), sections: createSections(run, options) };
 }

@@ -1,4 +1,4 @@
-import { min, sum } from 'd3-array';
+import { bisectRight, min, sum } from 'd3-array';
 
 import { createSplitBars, getBarFraction, type SplitBar } from '@/src/features/charts/splitBars';
 import { formatElevationChange, STAGE_NAMES } from '@/src/features/workouts/runMetrics';
@@ -16,7 +16,22 @@ import {
 import { getPaceSecPerKm } from '@/src/utils/units';
 
 import { html } from './markup';
-import { formatOptional, renderBar, type Table } from './table';
+import { createNoticeSection, type Section } from './section';
+import { createTableSection, formatOptional, renderBar, type Table } from './table';
+
+/** From each of these row counts on, a table has one more track. */
+const SPLIT_TRACK_THRESHOLDS = [8, 171];
+const STAGE_TRACK_THRESHOLDS = [61];
+
+/** With both tables at these limits, a run takes six pages. */
+const MAX_SPLIT_COUNT = 450;
+const MAX_STAGE_COUNT = 200;
+
+/** By track count, starting with one track. */
+const STAGE_COLUMN_WIDTHS = [
+  { index: 28, name: 80, time: 60, distance: 90, pace: 90, heartRate: 44 },
+  { index: 24, name: 56, time: 46, distance: 62, pace: 64, heartRate: 32 },
+];
 
 export function createSplitsTable({ splits, unit }: RunAnalysis): Table<SplitBar> {
   const bars = createSplitBars(splits, unit);
@@ -64,7 +79,11 @@ function describeWorkStages(stages: IntervalStage[], unit: DistanceUnit): string
   return [count, ...totals.map(joinQuantity)].join(' · ');
 }
 
-export function createStagesTable({ stages, unit }: RunAnalysis): Table<IntervalStage> {
+function createStagesTable(
+  { stages, unit }: RunAnalysis,
+  trackCount: number,
+): Table<IntervalStage> {
+  const widths = STAGE_COLUMN_WIDTHS[trackCount - 1];
   const fastestPace = min(stages, ({ paceSecPerKm }) => paceSecPerKm);
   return {
     title: 'Interval stages',
@@ -72,24 +91,28 @@ export function createStagesTable({ stages, unit }: RunAnalysis): Table<Interval
     rows: stages,
     isHighlighted: ({ kind }) => kind === 'work',
     columns: [
-      { header: '#', width: 28, isLeftAligned: true, getCell: ({ index }) => index },
+      { header: '#', width: widths.index, isLeftAligned: true, getCell: ({ index }) => index },
       {
         header: 'Stage',
-        width: 80,
+        width: widths.name,
         isLeftAligned: true,
         getCell: ({ kind }) =>
           html`<div class="${kind === 'work' ? 'strong' : 'text'}">${STAGE_NAMES[kind]}</div>`,
       },
-      { header: 'Time', width: 60, getCell: ({ durationSec }) => formatDuration(durationSec) },
+      {
+        header: 'Time',
+        width: widths.time,
+        getCell: ({ durationSec }) => formatDuration(durationSec),
+      },
       {
         header: 'Distance',
-        width: 90,
+        width: widths.distance,
         getCell: ({ distanceM }) =>
           formatOptional(distanceM, (value) => joinQuantity(formatDistance(value, unit))),
       },
       {
         header: 'Pace',
-        width: 90,
+        width: widths.pace,
         getCell: ({ paceSecPerKm }) =>
           formatOptional(paceSecPerKm, (value) => joinQuantity(formatPace(value, unit))),
       },
@@ -100,9 +123,40 @@ export function createStagesTable({ stages, unit }: RunAnalysis): Table<Interval
       },
       {
         header: 'bpm',
-        width: 44,
+        width: widths.heartRate,
         getCell: ({ avgHeartRate }) => formatOptional(avgHeartRate, formatInteger),
       },
     ],
   };
+}
+
+function countTracks(thresholds: number[], rowCount: number): number {
+  return 1 + bisectRight(thresholds, rowCount);
+}
+
+/** The table, cut to `maxRowCount` rows, and a notice if any row is left out. */
+function createBoundedSections<Row>(
+  table: Table<Row>,
+  trackCount: number,
+  maxRowCount: number,
+): Section[] {
+  const { rows, title } = table;
+  if (rows.length === 0) return [];
+  const section = createTableSection({ ...table, rows: rows.slice(0, maxRowCount) }, trackCount);
+  if (rows.length <= maxRowCount) return [section];
+  const notice =
+    `There is room for the first ${formatInteger(maxRowCount)} of ${formatInteger(rows.length)} ` +
+    `${title.toLowerCase()}. Open this run in Runprint to see them all.`;
+  return [section, createNoticeSection(notice)];
+}
+
+export function createSplitsSections(analysis: RunAnalysis): Section[] {
+  const trackCount = countTracks(SPLIT_TRACK_THRESHOLDS, analysis.splits.length);
+  return createBoundedSections(createSplitsTable(analysis), trackCount, MAX_SPLIT_COUNT);
+}
+
+export function createStagesSections(analysis: RunAnalysis): Section[] {
+  const trackCount = countTracks(STAGE_TRACK_THRESHOLDS, analysis.stages.length);
+  const table = createStagesTable(analysis, trackCount);
+  return createBoundedSections(table, trackCount, MAX_STAGE_COUNT);
 }

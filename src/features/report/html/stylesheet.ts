@@ -59,7 +59,8 @@ footer { position: absolute; top: ${FOOTER_BASELINE - FOOTER_FONT_SIZE}px; width
 
 .title-header { height: ${TITLE_HEADER_HEIGHT - SECTION_GAP}px; border-bottom: 2px solid ${text}; }
 .running-header { height: ${RUNNING_HEADER_HEIGHT - SECTION_GAP}px; border-bottom: 2px solid ${text}; }
-header { margin-bottom: ${SECTION_GAP}px; }
+.page > header { margin-bottom: ${SECTION_GAP}px; }
+.inline-heading { display: flex; flex-direction: column; justify-content: flex-end; height: 100%; }
 h1 { font: 42px/44px ${HEADING}; }
 h2 { font: 20px/22px ${HEADING}; }
 .subtitle { color: ${textSecondary}; overflow: hidden; text-overflow: ellipsis; }
