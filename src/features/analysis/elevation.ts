@@ -14,6 +14,8 @@ export type ElevationProfile = Curve & {
 const PROFILE_RADIUS = 1;
 const TREND_RADIUS = 3;
 const CLIMB_THRESHOLD_M = 1;
+/** A lower climb is partly altimeter drift, which would inflate the gain of a flat run. */
+const FULL_CLIMB_M = 3;
 /** The altitude is unknown at a time further than this from every recorded altitude. */
 const MAX_SAMPLE_OFFSET_SEC = 60;
 
@@ -84,13 +86,19 @@ function findTurningPoints(altitudesM: number[]): number[] {
   return [...indices, extreme];
 }
 
+/** Rises linearly from 0 at `CLIMB_THRESHOLD_M` to the whole climb at `FULL_CLIMB_M`. */
+function discountClimbM(climbM: number): number {
+  const fraction = (climbM - CLIMB_THRESHOLD_M) / (FULL_CLIMB_M - CLIMB_THRESHOLD_M);
+  return fraction < 1 ? Math.max(0, fraction) * FULL_CLIMB_M : climbM;
+}
+
 /**
  * Sums the climbs of more than 1 m. The trend locates them, because it is free of noise. The
  * profile measures them, because the trend flattens their peaks.
  */
 export function getElevationGainM({ ys, trend }: ElevationProfile): number {
   const climbs = pairs(findTurningPoints(trend)).filter((_, index) => index % 2 === 0);
-  return sum(climbs, ([trough, peak]) => Math.max(0, ys[peak] - ys[trough]));
+  return sum(climbs, ([trough, peak]) => discountClimbM(ys[peak] - ys[trough]));
 }
 
 /** Gain minus loss equals the net change, also when the gain is the stored one. */

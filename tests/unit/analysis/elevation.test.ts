@@ -31,6 +31,14 @@ test('undulations under 1 m are no gain', () => {
   expect(getGainM((second) => 100 + 0.45 * Math.sin(second / 20))).toBe(0);
 });
 
+test.each([
+  [2, 1.5],
+  [4, 4],
+])('a climb of %d m counts as %d m', (climbM, expectedM) => {
+  const getAltitudeM = (second) => 100 + (climbM * Math.min(Math.max(second - 200, 0), 100)) / 100;
+  expect(getGainM(getAltitudeM)).toBeCloseTo(expectedM);
+});
+
 test('gain and loss are measured separately', () => {
   const { workout, elevationLossM } = analyzeAltitudes(getHillAltitudeM);
   expect([workout.elevationGainM, elevationLossM]).toEqual(closeToEach([50, 20]));
