@@ -1,4 +1,4 @@
-import { pairs, range, sum } from 'd3-array';
+import { pairs, range } from 'd3-array';
 import simplify from 'simplify-js';
 
 import type { RouteVertex } from '@/src/types/analysis';
@@ -7,14 +7,13 @@ import { getLast, interpolate, type Curve } from './curve';
 import { getDegreeSizeM, getDistanceM, unwrapLongitude } from './geodesy';
 import type { Track } from './track';
 
-export const MAX_ROUTE_VERTEX_COUNT = 800;
-/** The track is thinned evenly first, which bounds the time that simplification takes. */
-const MIN_INPUT_COUNT = 600;
-const MAX_INPUT_COUNT = 5000;
-const INPUT_SPACING_M = 15;
+export const MAX_ROUTE_VERTEX_COUNT = 3000;
 const MAX_BREAK_COUNT = 100;
-const FIRST_TOLERANCE_M = 2.5;
-const TOLERANCE_GROWTH_FACTOR = 1.3;
+const MIN_INPUT_COUNT = 600;
+/** Each line adds its two ends to the evenly spaced points. */
+const MAX_INPUT_COUNT = MAX_ROUTE_VERTEX_COUNT - 2 * (MAX_BREAK_COUNT + 1);
+const INPUT_SPACING_M = 15;
+const TOLERANCE_M = 2.5;
 
 /** A position in metres, and the index of its track point. */
 type PlanarPoint = { x: number; y: number; index: number };
@@ -28,7 +27,10 @@ function limitBreaks({ points, breakIndices }: Track): number[] {
     .sort((first, second) => first - second);
 }
 
-/** Returns the track's polylines with a bounded vertex count, by the Douglas-Peucker algorithm. */
+/**
+ * Returns the track's polylines, thinned evenly and then by the Douglas-Peucker algorithm. The even
+ * thinning bounds the vertex count, because a larger tolerance would remove whole laps.
+ */
 export function simplifyTrack(track: Track, distance: Curve): RouteVertex[][] {
   const { points, timesSec } = track;
   const origin = points[0];
@@ -44,21 +46,13 @@ export function simplifyTrack(track: Track, distance: Curve): RouteVertex[][] {
     MIN_INPUT_COUNT + getLast(distance.ys) / INPUT_SPACING_M,
   );
   const stride = Math.ceil(points.length / inputCount);
-  let lines: PlanarPoint[][] = pairs([0, ...limitBreaks(track), points.length], (first, end) =>
+  const lines: PlanarPoint[][] = pairs([0, ...limitBreaks(track), points.length], (first, end) =>
     [...range(first, end - 1, stride), end - 1].map(project),
   ).filter((line) => line.length > 1);
 
-  let toleranceM = FIRST_TOLERANCE_M;
-  let excessRatio;
-  do {
-    // simplify-js returns a subset of the objects that it is given.
-    lines = lines.map((line) => simplify(line, toleranceM) as PlanarPoint[]);
-    excessRatio = sum(lines, (line) => line.length) / MAX_ROUTE_VERTEX_COUNT;
-    toleranceM *= Math.max(TOLERANCE_GROWTH_FACTOR, excessRatio);
-  } while (excessRatio > 1);
-
   return lines.map((line) =>
-    line.map(({ index }) => ({
+    // simplify-js returns a subset of the objects that it is given.
+    (simplify(line, TOLERANCE_M) as PlanarPoint[]).map(({ index }) => ({
       lat: points[index].lat,
       lon: getLon(index),
       distanceM: interpolate(distance, timesSec[index]),

@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { range, sum } from 'd3-array';
 
 import { ULTRA_PLAN } from '@/dev/samples/sampleSets';
 import { createSampleRun } from '@/dev/samples/sampleRun';
@@ -139,6 +139,16 @@ describe('route shape', () => {
   test('the vertex count of a 160 km run is bounded', () => {
     const recording = createSampleRun({ ...ULTRA_PLAN, start: new Date() }).getRecording();
     expect(getRoute(recording).segments.flat().length).toBeLessThanOrEqual(MAX_ROUTE_VERTEX_COUNT);
+  });
+
+  test('250 laps of a track keep their length', () => {
+    const radiusDegrees = 400 / (2 * Math.PI) / METERS_PER_DEGREE;
+    const recording = buildRecording([[25_000, 100_000]]);
+    recording.route = changeItems(recording.route, 0, Infinity, (_, second) => ({
+      lat: 1 + radiusDegrees * Math.sin((2 * Math.PI * second) / 100),
+      lon: 1 + radiusDegrees * Math.cos((2 * Math.PI * second) / 100),
+    }));
+    expect(sum(measureStepsM(getRoute(recording).segments.flat()))).toBeGreaterThan(95_000);
   });
 
   test('the vertex count is bounded with hundreds of pauses', () => {
