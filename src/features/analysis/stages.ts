@@ -98,7 +98,7 @@ export function createStages(recorded: RecordedStage[], sources: StageSources): 
     durationSec,
     distanceM,
     paceSecPerKm:
-      (distanceM ?? 0) / durationSec < MIN_PACE_SPEED_MPS
+      durationSec < MIN_STAGE_SEC || (distanceM ?? 0) / durationSec < MIN_PACE_SPEED_MPS
         ? null
         : getPaceSecPerKm(durationSec, distanceM),
     avgHeartRate,

@@ -41,6 +41,13 @@ describe('stage metrics', () => {
     expect(getStages([WARMUP, WORK, [60, 3], WORK, COOLDOWN])[2].paceSecPerKm).toBeNull();
   });
 
+  test('an accidental lap press is listed without a pace', () => {
+    expect(getStages([WARMUP, WORK, [1, 5], COOLDOWN])[2]).toMatchObject({
+      durationSec: expect.closeTo(1),
+      paceSecPerKm: null,
+    });
+  });
+
   test('a stage excludes paused time', () => {
     const recording = buildRecording([WARMUP, [90, 400], [60, 0, 'pause'], [90, 400], COOLDOWN]);
     recording.stages = [buildRange(0, 600), buildRange(600, 840), buildRange(840, 1340)].map(
