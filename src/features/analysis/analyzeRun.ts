@@ -28,7 +28,7 @@ export function analyzeRun(recording: RunRecording, unit: DistanceUnit): RunAnal
   const timeline = createRunTimeline(recording);
   const { durationSec } = timeline;
   const track = cleanRoute(recording.route, timeline);
-  const trackDistance = measureTrack(track, durationSec);
+  const trackDistance = measureTrack(track, durationSec, stored.distanceM);
   const distanceSources = {
     samples: cleanDistanceSamples(recording.distanceSamples, timeline),
     route: spansMostOfRun(track, durationSec) ? trackDistance : null,

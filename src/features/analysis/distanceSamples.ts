@@ -3,7 +3,7 @@ import type { DistanceSample } from '@/src/types/workout';
 import { createInterpolator, type Curve } from './curve';
 import { findInlierSpans } from './outliers';
 import { sortSamples, type Timeline } from './timeline';
-import { MOVEMENT_LIMIT } from './track';
+import { MOVEMENT_LIMIT, removeStaleSamples } from './track';
 
 /** Returns metres by active second: non-decreasing, without the start and without outliers. */
 export function cleanDistanceSamples(samples: DistanceSample[], timeline: Timeline): Curve {
@@ -14,9 +14,14 @@ export function cleanDistanceSamples(samples: DistanceSample[], timeline: Timeli
         timestamp > start && timestamp <= end && cumulativeM > 0 && cumulativeM < Infinity,
     ),
   );
+  const updates = removeStaleSamples(
+    sorted,
+    (previous, sample) => sample.cumulativeM === previous.cumulativeM,
+    (previous, sample) => sample.cumulativeM - previous.cumulativeM,
+  );
   const getActiveSec = createInterpolator(timeline.clock);
-  const timesSec = sorted.map(({ timestamp }) => getActiveSec(timestamp));
-  const distancesM = sorted.map(({ cumulativeM }) => cumulativeM);
+  const timesSec = updates.map(({ timestamp }) => getActiveSec(timestamp));
+  const distancesM = updates.map(({ cumulativeM }) => cumulativeM);
   const measureChange = (from: number, to: number) => {
     const changeM = distancesM[to] - distancesM[from];
     // A decrease to almost zero is a small jump: the counter has restarted.

@@ -61,7 +61,7 @@ export function createRouteShape(workout: Workout, points: RoutePoint[]): RouteS
     [],
   );
   const track = cleanRoute(sampled, timeline);
-  const distance = measureTrack(track, timeline.durationSec);
+  const distance = measureTrack(track, timeline.durationSec, null);
   const segments = distance ? createSegments(track, distance) : [];
   return segments.length > 0 ? { segments, markers: [] } : null;
 }

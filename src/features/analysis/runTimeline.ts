@@ -9,7 +9,7 @@ import {
   type Timeline,
 } from './timeline';
 
-/** Rounded pause times explain a difference up to this size. */
+/** Rounded times explain a difference up to this size, and a further second per pause. */
 const DURATION_TOLERANCE_SEC = 5;
 
 function mergePauses(range: TimeRange, pauses: TimeRange[]): TimeRange[] {
@@ -31,7 +31,7 @@ function reconcilePauses(recording: RunRecording, range: TimeRange): TimeRange[]
   const pausedSec = sumDurationsSec([range]) - recording.workout.durationSec;
   const stored = mergePauses(range, recording.pauses);
   const surplusSec = sumDurationsSec(stored) - pausedSec;
-  if (Math.abs(surplusSec) <= DURATION_TOLERANCE_SEC) return stored;
+  if (Math.abs(surplusSec) <= DURATION_TOLERANCE_SEC + stored.length) return stored;
 
   // With too much paused time, a pause that lasts to the end has lost its resume event.
   const closed = recording.pauses.filter(({ end }) => end < range.end);

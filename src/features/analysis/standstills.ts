@@ -14,9 +14,9 @@ import { findGapIndices } from './trackDistance';
 function measureProgress(recording: RunRecording, range: TimeRange): Curve {
   const timeline = createTimeline(range, []);
   const samples = cleanDistanceSamples(recording.distanceSamples, timeline);
-  const { points, timesSec } = cleanRoute(recording.route, timeline);
   // The samples are free of GPS jitter, so the route must be much denser to be the better source.
-  if (points.length <= 2 * samples.xs.length) return samples;
+  if (recording.route.length <= 2 * samples.xs.length) return samples;
+  const { points, timesSec } = cleanRoute(recording.route, timeline);
   return { xs: timesSec, ys: Array.from(cumsum(measureStepsM(points))) };
 }
 

@@ -1,4 +1,4 @@
-import type { RoutePoint } from '@/src/types/workout';
+import type { RoutePoint, Timestamp } from '@/src/types/workout';
 
 import { getDistanceM, measureStepsM } from './geodesy';
 import { findInlierSpans, getMaxChange, selectSpans, type ChangeLimit } from './outliers';
@@ -25,29 +25,40 @@ function isValidPosition({ lat, lon }: RoutePoint): boolean {
   );
 }
 
-/** A receiver without a signal can repeat its last position, and then jump to the true one. */
-function removeStaleFixes(points: RoutePoint[]): RoutePoint[] {
-  const kept = points.slice(0, 1);
+/**
+ * A device can repeat its last value, without a signal or between coarse updates, and then jump to
+ * the true one. Removes those repeats from the sorted `samples`.
+ */
+export function removeStaleSamples<Item extends { timestamp: Timestamp }>(
+  samples: Item[],
+  isRepeat: (previous: Item, sample: Item) => boolean,
+  getChangeM: (previous: Item, sample: Item) => number,
+): Item[] {
+  const kept = samples.slice(0, 1);
   let repeatCount = 0;
-  for (let index = 1; index < points.length; index++) {
-    const previous = points[index - 1];
-    const point = points[index];
-    if (point.lat === previous.lat && point.lon === previous.lon) {
+  for (let index = 1; index < samples.length; index++) {
+    const previous = samples[index - 1];
+    const sample = samples[index];
+    if (isRepeat(previous, sample)) {
       repeatCount++;
     } else if (repeatCount > 0) {
-      const intervalSec = (point.timestamp - previous.timestamp) / 1000;
-      const isJump = getDistanceM(previous, point) > getMaxChange(MOVEMENT_LIMIT, intervalSec);
+      const intervalSec = (sample.timestamp - previous.timestamp) / 1000;
+      const isJump = getChangeM(previous, sample) > getMaxChange(MOVEMENT_LIMIT, intervalSec);
       if (isJump) kept.length -= repeatCount;
       repeatCount = 0;
     }
-    kept.push(point);
+    kept.push(sample);
   }
   return kept;
 }
 
 /** Sorts `route` and drops repeated, invalid, paused, out-of-range and outlying points. */
 export function cleanRoute(route: RoutePoint[], timeline: Timeline): Track {
-  const fixes = removeStaleFixes(sortSamples(route.filter(isValidPosition)));
+  const fixes = removeStaleSamples(
+    sortSamples(route.filter(isValidPosition)),
+    (previous, point) => point.lat === previous.lat && point.lon === previous.lon,
+    getDistanceM,
+  );
   const { samples, timesSec } = selectActiveSamples(fixes, timeline);
   const stepsM = measureStepsM(samples);
   // Wall-clock time, because a runner can move during a pause.

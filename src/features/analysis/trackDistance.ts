@@ -1,4 +1,4 @@
-import { bisectLeft, bisectRight } from 'd3-array';
+import { bisectLeft, bisectRight, sum } from 'd3-array';
 
 import { getLast, type Curve } from './curve';
 import { measureStepsM } from './geodesy';
@@ -7,8 +7,10 @@ import type { Track } from './track';
 const MIN_GAP_SEC = 6;
 const GAP_INTERVAL_FACTOR = 4;
 const MIN_SPEED_WINDOW_SEC = 60;
-/** The path across a signal gap is at most this many times the straight line. */
+/** The path across a signal gap is at most this many times the straight line, as a rule. */
 const MAX_DETOUR_FACTOR = 3;
+/** Some devices record no position at a standstill, so a shorter gap has no detour. */
+const MIN_DETOUR_GAP_M = 20;
 
 /** `stepsM[index]` leads to the point at `index`. The route does not show `unobserved` steps. */
 type Steps = { timesSec: number[]; stepsM: number[]; unobserved: Set<number> };
@@ -50,10 +52,17 @@ function estimateDistanceM(
   return observedSec >= 1 ? (observedM / observedSec) * (toSec - fromSec) : 0;
 }
 
-/** The path is no shorter than the straight line, unless that line ends at a wrong position. */
-function bridgeGapM(straightM: number, estimateM: number): number {
-  if (estimateM > 0 && straightM > MAX_DETOUR_FACTOR * estimateM) return estimateM;
-  return Math.max(straightM, Math.min(estimateM, MAX_DETOUR_FACTOR * straightM));
+/**
+ * Returns the likeliest length of the path across a gap, and what a turn within the gap would add.
+ * The path is no shorter than the straight line, unless that line ends at a wrong position.
+ */
+function bridgeGap(straightM: number, estimateM: number): { pathM: number; turnM: number } {
+  if (estimateM > 0 && straightM > MAX_DETOUR_FACTOR * estimateM) {
+    return { pathM: estimateM, turnM: 0 };
+  }
+  const maxPathM = straightM < MIN_DETOUR_GAP_M ? straightM : MAX_DETOUR_FACTOR * straightM;
+  const pathM = Math.max(straightM, Math.min(estimateM, maxPathM));
+  return { pathM, turnM: Math.max(0, estimateM - pathM) };
 }
 
 /**
@@ -63,6 +72,7 @@ function bridgeGapM(straightM: number, estimateM: number): number {
 export function measureTrack(
   { points, timesSec, breakIndices }: Track,
   durationSec: number,
+  storedTotalM: number | null,
 ): Curve | null {
   if (points.length < 2) return null;
   const stepsM = measureStepsM(points);
@@ -71,10 +81,23 @@ export function measureTrack(
   const estimateStepM = (index: number) =>
     estimateDistanceM(steps, timesSec[index - 1] ?? 0, timesSec[index] ?? durationSec);
 
-  for (const index of gapIndices) stepsM[index] = bridgeGapM(stepsM[index], estimateStepM(index));
+  const breakIndexSet = new Set(breakIndices);
+  const gaps = gapIndices
+    .filter((index) => !breakIndexSet.has(index))
+    .map((index) => ({ index, ...bridgeGap(stepsM[index], estimateStepM(index)) }));
+  for (const { index, pathM } of gaps) stepsM[index] = pathM;
   for (const index of [0, ...breakIndices]) stepsM[index] = estimateStepM(index);
+  const lastStepM = estimateStepM(points.length);
 
-  const ys = [0].concat(stepsM, estimateStepM(points.length));
+  // A gap with nearby ends is a stop or a turn. Only a turn leaves the route short of the total.
+  const turnsM = sum(gaps, ({ turnM }) => turnM);
+  if (storedTotalM && turnsM > 0) {
+    const missingM = storedTotalM - sum(stepsM) - lastStepM;
+    const turnFraction = missingM > turnsM / 2 ? Math.min(1, missingM / turnsM) : 0;
+    for (const { index, turnM } of gaps) stepsM[index] += turnFraction * turnM;
+  }
+
+  const ys = [0].concat(stepsM, lastStepM);
   let distanceM = 0;
   for (let index = 1; index < ys.length; index++) ys[index] = distanceM += ys[index];
   return { xs: [0].concat(timesSec, durationSec), ys };

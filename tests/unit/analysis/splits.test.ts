@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { range, sum } from 'd3-array';
 
 import { analyzeRun } from '@/src/features/analysis/analyzeRun';
 
@@ -139,8 +139,45 @@ describe('calibration', () => {
     expect(getDurations(recording)).toEqual(closeToEach([300, 250, 400]));
   });
 
+  test('a distance counter that advances in steps of 100 m gives the same splits', () => {
+    const recording = { ...buildRecording(UNEVEN_LEGS), route: [] };
+    recording.distanceSamples = changeItems(
+      recording.distanceSamples,
+      0,
+      Infinity,
+      ({ cumulativeM }) => ({ cumulativeM: 100 * Math.floor(cumulativeM / 100) }),
+    );
+    expect(getDurations(recording)).toEqual(closeToEach([300, 250, 400]));
+  });
+
   test('a corrupt total of a billion kilometres gives no splits', () => {
     expect(getDurations(buildRecording(UNEVEN_LEGS, { distanceM: 1e12 }))).toEqual([]);
+  });
+});
+
+describe('gaps in a route without distance samples', () => {
+  function getDurationsWithGap(legs, distanceM, fromSec, toSec) {
+    const recording = buildRecording(legs, { distanceM });
+    const route = recording.route.filter((_, second) => second <= fromSec || second >= toSec);
+    return getDurations({ ...recording, route, distanceSamples: [] });
+  }
+
+  test('a standstill without positions adds no distance', () => {
+    const legs = [
+      [150, 495],
+      [60, 10],
+      [150, 495],
+      [300, 1000],
+    ];
+    expect(getDurationsWithGap(legs, 2000, 150, 210)).toEqual(closeToEach([360, 300]));
+  });
+
+  test('a gap that hides a turn has the distance that the total lacks', () => {
+    const legs = [
+      [450, 1500],
+      [150, -500],
+    ];
+    expect(getDurationsWithGap(legs, 2000, 360, 531)).toEqual(closeToEach([300, 300]));
   });
 });
 
@@ -160,6 +197,16 @@ describe('pauses', () => {
   test('overlapping and unsorted pauses count once', () => {
     const pauses = [buildRange(600, 750), buildRange(450, 700), buildRange(500, 510)];
     expect(getDurations({ ...buildRecording(PAUSED_LEGS), pauses })).toEqual(expectedDurations);
+  });
+
+  test('the rounding of many pauses is spread evenly over the run', () => {
+    const legs = range(10).flatMap(() => [
+      [30, 0, 'pause'],
+      [90, 300],
+    ]);
+    expect(getDurations(buildRecording(legs, { durationSec: 891 }))).toEqual(
+      closeToEach([297, 297, 297]),
+    );
   });
 
   test('a run can end while paused', () => {
