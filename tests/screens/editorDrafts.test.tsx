@@ -4,34 +4,21 @@ import baseFieldsRecord from '@/tests/fixtures/draftWithBaseFields.json';
 import { createTestServices } from '@/tests/support/createTestServices';
 import {
   DRAFT_KEY,
-  dragBlock,
   flushQueryUpdates,
   getBlockPlacement,
   getStoredDraft,
+  moveDistanceToTop,
+  openEditedCard,
   openEditor,
   press,
   pressRun,
-  restartApp,
+  reopenDraft,
   waitForEditor,
   waitForList,
 } from '@/tests/support/editorDriver';
 import { renderApp, returnToForeground } from '@/tests/support/renderApp';
 
 const NEWER_RECORD = JSON.stringify({ version: 2, data: { picture: 'newer.jpg' } });
-
-const moveDistanceToTop = () => dragBlock('Distance', [0, -900]);
-
-async function openEditedCard() {
-  const services = await openEditor();
-  await moveDistanceToTop();
-  return services;
-}
-
-async function reopenDraft(services, choice) {
-  await restartApp(services);
-  await pressRun();
-  await press(choice);
-}
 
 function createServicesWithRecord(text) {
   const services = createTestServices();

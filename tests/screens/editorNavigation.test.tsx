@@ -3,34 +3,22 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { PhotoError } from '@/src/features/card/photoError';
 import { createTestServices } from '@/tests/support/createTestServices';
 import {
-  dragBlock,
   flushQueryUpdates,
   getBlockPlacement,
   getStoredDraft,
+  openEditedCard,
   openEditor,
   press,
   pressRun,
   queryBlock,
+  reopenDraft,
   restartApp,
   waitForEditor,
   waitForList,
 } from '@/tests/support/editorDriver';
 import { renderApp, returnToForeground } from '@/tests/support/renderApp';
 
-const moveDistanceToTop = () => dragBlock('Distance', [0, -900]);
 const createPendingPromise = () => new Promise(() => undefined);
-
-async function openEditedCard() {
-  const services = await openEditor();
-  await moveDistanceToTop();
-  return services;
-}
-
-async function reopenDraft(services, choice) {
-  await restartApp(services);
-  await pressRun();
-  await press(choice);
-}
 
 describe('photo pick', () => {
   test('a saved card takes three actions: the run, the photo and Save', async () => {
@@ -178,6 +166,17 @@ describe('Back', () => {
 
     await waitForList();
     expect(getStoredDraft(services)).not.toBeNull();
+  });
+
+  test('a card that was saved without an edit leaves no draft', async () => {
+    const services = await openEditor();
+    await press('Save');
+    await screen.findByText('Saved');
+
+    await press('Back');
+
+    await waitForList();
+    expect(getStoredDraft(services)).toBeNull();
   });
 
   test.each(['Save', 'Share'])('does not interrupt %s', async (action) => {

@@ -117,3 +117,19 @@ export function getStoredDraft({ storage }) {
 export function getStoredBlock(services, metric) {
   return getStoredDraft(services).blocks.find((block) => block.metric === metric);
 }
+
+export function moveDistanceToTop() {
+  return dragBlock('Distance', [0, -900]);
+}
+
+export async function openEditedCard() {
+  const services = await openEditor();
+  await moveDistanceToTop();
+  return services;
+}
+
+export async function reopenDraft(services, choice) {
+  await restartApp(services);
+  await pressRun();
+  await press(choice);
+}
