@@ -1,5 +1,8 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+
+import { filterLibraryWarnings } from './filterLibraryWarnings';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,5 +17,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// Queries deliver their results from a timer.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()));
+
+filterLibraryWarnings();
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
