@@ -10,7 +10,7 @@ import { FadeInView } from './FadeInView';
 
 const TONES = {
   success: { Icon: CheckCircleIcon, color: colors.accent },
-  info: { Icon: InfoIcon, color: colors.text },
+  info: { Icon: InfoIcon, color: colors.textSecondary },
   error: { Icon: WarningIcon, color: colors.warning },
 };
 
@@ -20,7 +20,7 @@ export function ToastMessage({ message, tone }: { message: string; tone: ToastTo
   const { Icon, color } = TONES[tone];
 
   return (
-    <FadeInView role="status" style={styles.toast}>
+    <FadeInView role="status" style={[styles.toast, { borderColor: color }]}>
       <View>
         <Icon size={sizes.icon} color={color} weight="fill" />
       </View>
@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
   message: { flexShrink: 1 },

@@ -64,8 +64,8 @@ export function RangeCalendar({ selection, today, weekStartsOn, onDayPress }: Ra
 }
 
 const styles = StyleSheet.create({
-  // Seven columns of 44 pt need more than a 320 pt screen has inside its margins.
-  container: { marginHorizontal: spacing.xs - spacing.screen },
+  // On a 320 pt screen, seven touch targets extend into the margins.
+  container: { width: '100%', minWidth: 7 * sizes.touchTarget, alignSelf: 'center' },
   // Room for six weeks, so that the arrows stay under the finger from month to month.
   calendar: {
     minHeight: 6 * (sizes.touchTarget + 2 * WEEK_MARGIN) + spacing.xl,
