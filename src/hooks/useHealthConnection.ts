@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { AccessProblem } from '@/src/features/health/accessInstructions';
 
 import { useHealthAccess, useRequestHealthAccess } from './queries/healthAccess';
+import { useExclusiveTask } from './useExclusiveTask';
 import { useToast } from './useToast';
 
 /** Requests health access. `problem` is null until something prevents access. */
@@ -10,7 +11,7 @@ export function useHealthConnection() {
   const accessQuery = useHealthAccess();
   const request = useRequestHealthAccess();
   const showToast = useToast();
-  const isPromptOpen = useRef(false);
+  const runExclusively = useExclusiveTask();
   // Outlasts a recheck, which can report 'notRequested' after a denial or a failed request.
   const [requestProblem, setRequestProblem] = useState<AccessProblem | null>(null);
 
@@ -25,14 +26,17 @@ export function useHealthConnection() {
   const problem = getProblem();
 
   const requestAccess = async () => {
-    if (isPromptOpen.current) return;
-    isPromptOpen.current = true;
     const result = await request.mutateAsync().catch(() => 'failed' as const);
-    isPromptOpen.current = false;
-
     setRequestProblem(result === 'denied' || result === 'failed' ? result : null);
     if (result === problem) showToast('Runprint still cannot read your runs.', 'info');
+    if (result === 'unknown' && accessQuery.data === 'unknown') {
+      showToast('Runprint still finds no workouts.', 'info');
+    }
   };
 
-  return { problem, isRequesting: request.isPending, requestAccess };
+  return {
+    problem,
+    isRequesting: request.isPending,
+    requestAccess: () => runExclusively(requestAccess),
+  };
 }

@@ -131,6 +131,14 @@ describe('permission', () => {
     expect(await screen.findByTestId('run-row-run')).toBeOnTheScreen();
   });
 
+  test('still unknown after Retry is reported', async () => {
+    await launchWith({ access: 'unknown', accessAfterRequest: 'unknown', runs: [] });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Runprint still finds no workouts.')).toBeOnTheScreen();
+  });
+
   test('for past data is explained only in an older empty period on Android', async () => {
     await launchWith({ kind: 'healthConnect', runs: [] });
     await screen.findByText('No runs in this period');
