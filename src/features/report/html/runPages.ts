@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { getRunCharts } from '@/src/features/charts/runCharts';
+import { getPausedSec } from '@/src/features/workouts/runFacts';
 import {
   formatRunType,
   getDynamicsMetrics,
@@ -36,7 +37,6 @@ export type RunPageOptions = Pick<ReportContext, 'settings' | 'locale'> & {
 const CHART_HEIGHTS = { min: 120, max: 240 };
 const MIN_MAP_HEIGHTS = { fullWidth: 320, twoColumns: 210 };
 const MAX_SPLIT_COUNT_BESIDE_CHARTS = 32;
-const MIN_REPORTED_PAUSE_SEC = 5;
 
 const UNREADABLE_NOTICE =
   'The details of this run could not be read. The totals above come from the list of runs.';
@@ -44,13 +44,13 @@ const MISSING_ROUTE_NOTICE =
   'The map is left out: the route of this run was not shared with Runprint or could not be read.';
 
 function createHeading(workout: Workout, { label, locale }: RunPageOptions): PageHeading {
-  const { start, end, durationSec, sourceName } = workout;
+  const { start, end, sourceName } = workout;
   const [startTime, endTime] = [start, end].map((time) =>
     formatClockTime(time, locale.uses24HourClock),
   );
   const endDay = isSameDay(start, end) ? '' : ` on ${format(end, 'EEEE')}`;
-  const pausedSec = (end.getTime() - start.getTime()) / 1000 - durationSec;
-  const pause = pausedSec >= MIN_REPORTED_PAUSE_SEC && ` · ${formatDuration(pausedSec)} paused`;
+  const pausedSec = getPausedSec(workout);
+  const pause = pausedSec > 0 && ` · ${formatDuration(pausedSec)} paused`;
   return {
     label: `${label} · ${formatRunType(workout)}`,
     title: formatLongDate(start),
