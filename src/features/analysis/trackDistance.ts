@@ -11,6 +11,8 @@ const MIN_SPEED_WINDOW_SEC = 60;
 const MAX_DETOUR_FACTOR = 3;
 /** Some devices record no position at a standstill, so a shorter gap has no detour. */
 const MIN_DETOUR_GAP_M = 20;
+/** A complete route can differ from the stored total by this fraction of it. */
+const ROUTE_ERROR_FRACTION = 0.02;
 
 /** `stepsM[index]` leads to the point at `index`. The route does not show `unobserved` steps. */
 type Steps = { timesSec: number[]; stepsM: number[]; unobserved: Set<number> };
@@ -91,7 +93,7 @@ export function measureTrack(
 
   // A gap with nearby ends is a stop or a turn. Only a turn leaves the route short of the total.
   const turnsM = sum(gaps, ({ turnM }) => turnM);
-  if (storedTotalM && turnsM > 0) {
+  if (storedTotalM && turnsM > ROUTE_ERROR_FRACTION * storedTotalM) {
     const missingM = storedTotalM - sum(stepsM) - lastStepM;
     const turnFraction = missingM > turnsM / 2 ? Math.min(1, missingM / turnsM) : 0;
     for (const { index, turnM } of gaps) stepsM[index] += turnFraction * turnM;

@@ -199,14 +199,13 @@ describe('pauses', () => {
     expect(getDurations({ ...buildRecording(PAUSED_LEGS), pauses })).toEqual(expectedDurations);
   });
 
-  test('the rounding of many pauses is spread evenly over the run', () => {
+  test('the rounding of many pauses does not turn a standstill into a pause', () => {
     const legs = range(10).flatMap(() => [
       [30, 0, 'pause'],
-      [90, 300],
+      [88, 300],
     ]);
-    expect(getDurations(buildRecording(legs, { durationSec: 891 }))).toEqual(
-      closeToEach([297, 297, 297]),
-    );
+    const recording = buildRecording([...legs, [20, 0]], { durationSec: 891 });
+    expect(getDurations(recording)).toEqual(closeToEach([290.4, 290.4, 310.2]));
   });
 
   test('a run can end while paused', () => {
