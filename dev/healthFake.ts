@@ -1,4 +1,5 @@
 import { HealthError, type HealthErrorCode } from '@/src/features/health/healthError';
+import { emptyToNull } from '@/src/services/health/runMeasurements';
 import type { HealthAccess, HealthSource, HealthStoreKind } from '@/src/types/health';
 import type { RunRecording, Workout } from '@/src/types/workout';
 
@@ -22,7 +23,17 @@ export function toFakeRun(recording: RunRecording): FakeRun {
   return { workout: recording.workout, getRecording: () => recording };
 }
 
-const emptyToNull = <Item>(items: Item[]) => (items.length > 0 ? items : null);
+export function createRunWithoutSamples(workout: Workout): FakeRun {
+  return toFakeRun({
+    workout,
+    route: [],
+    heartRate: [],
+    pauses: [],
+    distanceSamples: [],
+    stages: [],
+    dynamics: null,
+  });
+}
 
 export function createHealthFake(initialState: Partial<HealthFakeState> = {}): HealthFake {
   const state: HealthFakeState = {

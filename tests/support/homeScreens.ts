@@ -2,21 +2,13 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { sort } from 'd3-array';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { toFakeRun } from '@/dev/healthFake';
+import { createRunWithoutSamples } from '@/dev/healthFake';
 
 import { buildWorkout } from './buildWorkout';
 
 /** A run without samples. `start` is a local date and time. */
 export function buildFakeRun(id, start, overrides = {}) {
-  return toFakeRun({
-    workout: buildWorkout({ id, start: new Date(start), ...overrides }),
-    route: [],
-    heartRate: [],
-    pauses: [],
-    distanceSamples: [],
-    stages: [],
-    dynamics: null,
-  });
+  return createRunWithoutSamples(buildWorkout({ id, start: new Date(start), ...overrides }));
 }
 
 export async function pressButton(name) {
