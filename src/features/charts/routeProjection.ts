@@ -20,7 +20,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const METERS_PER_DEGREE = 111_320;
 const MAX_MERCATOR_LATITUDE = 85.051;
 const MIN_ROUTE_SPAN_M = 1;
-const MIN_MAP_SPAN_M = 500;
+const MIN_MAP_SPAN_M = 250;
 /** Margin on each side of the route on a map, as a fraction of the route's extent. */
 const MAP_MARGIN = 0.15;
 const MIN_MARKER_SPACING = 24;
