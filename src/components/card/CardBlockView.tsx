@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CORNER_RADIUS } from '@/src/features/card/blocks/blockDrawing';
 import { drawBlock } from '@/src/features/card/blocks/drawBlock';
@@ -13,17 +13,16 @@ type CardBlockViewProps = {
   scene: CardScene;
   /** Layout points per card point. */
   pointSize: number;
+  /** Extends an opaque panel to the right and down, in layout points. */
+  panelOverlap?: number;
 };
 
-/** One screen pixel. Opaque panels that only abut leave an antialiased seam between them. */
-const PANEL_OVERLAP = 1 / PixelRatio.get();
-
 /** Draws a block at its measured size, with no transform. The parent positions it. */
-export function CardBlockView({ block, scene, pointSize }: CardBlockViewProps) {
+export function CardBlockView({ block, scene, pointSize, panelOverlap = 0 }: CardBlockViewProps) {
   const drawing = drawBlock(block, scene);
   const { size, hasBox, shapes, lines } = drawing;
   const scaledPointSize = pointSize * block.scale;
-  const overlap = block.isPanel && block.bgOpacity === 1 ? PANEL_OVERLAP : 0;
+  const overlap = block.isPanel && block.bgOpacity === 1 ? panelOverlap : 0;
 
   return (
     <View

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -29,6 +29,9 @@ type EditableBlockProps = {
   highlightedIds: SharedValue<string[]>;
   onOpenStyle: () => void;
 };
+
+/** One screen pixel. A transform antialiases edges, which leaves a seam between abutting panels. */
+const PANEL_OVERLAP = 1 / PixelRatio.get();
 
 export function EditableBlock({
   editor,
@@ -80,7 +83,12 @@ export function EditableBlock({
   return (
     <Animated.View style={[styles.positioned, positionStyle]}>
       <View {...accessibilityProps} style={[styles.content, { transform: [{ scale: 1 / scale }] }]}>
-        <CardBlockView block={block} scene={editor.scene} pointSize={pointSize} />
+        <CardBlockView
+          block={block}
+          scene={editor.scene}
+          pointSize={pointSize}
+          panelOverlap={PANEL_OVERLAP}
+        />
         <Animated.View
           style={[
             styles.outline,
