@@ -13,7 +13,7 @@ import {
 
 import { formatElevationChange, STAGE_NAMES } from './runMetrics';
 
-export type TableRow = {
+type TableRow = {
   /** The first cell names the row. */
   cells: string[];
   /** The row as one phrase with units, for a screen reader. */

@@ -4,7 +4,7 @@ import { html, type Content, type Markup } from './markup';
 import { COLUMN_HEADER_HEIGHT, SECTION_TITLE_HEIGHT } from './pageGeometry';
 import { renderSectionTitle, type Section } from './section';
 
-export type TableColumn<Row> = {
+type TableColumn<Row> = {
   header: string;
   /** A column without a width takes the remaining space. */
   width?: number;
