@@ -1,4 +1,4 @@
-/** Run `npx tsx dev/cli/generateFontWidths.ts` after a change of the card's fonts. */
+/** Run `npm run build:font-widths` after a change of the card's fonts. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
