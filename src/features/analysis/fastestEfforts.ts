@@ -14,21 +14,34 @@ const EFFORTS: Pick<FastestEffort, 'name' | 'distanceM'>[] = [
   { name: 'Marathon', distanceM: 42_195 },
 ];
 
-/** 2:23 per kilometre. Anything faster for a whole step counts as a GPS glitch. */
+/** 2:23 per kilometre. */
 const MAX_SPEED_MPS = 7;
 const REFINEMENT_OFFSETS_M = range(-20, 21);
 /** Excludes a standstill exactly at either end of a window. */
 const WINDOW_INSET_M = 1e-6;
 
-/** Returns a copy in which each impossibly fast step has the mean pace, or null if there is none. */
-function correctGlitches({ xs, ys }: Curve): Curve | null {
+/**
+ * A step is a GPS glitch if it is impossibly fast, also together with its neighbours. A shorter
+ * surge is usually a lagging position that catches up, so its distance is real.
+ */
+function isGlitch({ xs, ys }: Curve, index: number): boolean {
+  if (ys[index] - ys[index - 1] <= MAX_SPEED_MPS * (xs[index] - xs[index - 1])) return false;
+  const first = Math.max(0, index - 2);
+  const last = Math.min(xs.length - 1, index + 1);
+  return ys[last] - ys[first] > MAX_SPEED_MPS * (xs[last] - xs[first]);
+}
+
+/** Returns a copy in which each glitch has the mean pace, or null if there is none. */
+function correctGlitches(steps: Curve): Curve | null {
+  const { xs, ys } = steps;
   const meanSecPerM = getLast(xs) / getLast(ys);
   const timesSec = [0];
   let delaySec = 0;
   for (let index = 1; index < xs.length; index++) {
-    const stepSec = xs[index] - xs[index - 1];
-    const stepM = ys[index] - ys[index - 1];
-    if (stepM > MAX_SPEED_MPS * stepSec) delaySec += Math.max(0, stepM * meanSecPerM - stepSec);
+    if (isGlitch(steps, index)) {
+      const stepM = ys[index] - ys[index - 1];
+      delaySec += Math.max(0, stepM * meanSecPerM - (xs[index] - xs[index - 1]));
+    }
     timesSec.push(xs[index] + delaySec);
   }
   return delaySec > 0 ? { xs: timesSec, ys } : null;

@@ -47,3 +47,15 @@ test.each([
   ]);
   expect(efforts[0].durationSec).toBeCloseTo(270, 0);
 });
+
+test('a lagging position that catches up does not slow the effort', () => {
+  const efforts = getEfforts([
+    [400, 1000],
+    [120, 480],
+    [10, 5],
+    [5, 45],
+    [120, 470],
+    [400, 1000],
+  ]);
+  expect(efforts[0].durationSec).toBeCloseTo(255, 0);
+});
