@@ -1,8 +1,7 @@
-import { useRef } from 'react';
-
 import { useServices } from '@/src/contexts/servicesContext';
 import type { ExportedFile } from '@/src/types/services';
 
+import { useExclusiveTask } from './useExclusiveTask';
 import { useToast } from './useToast';
 
 type ReportAction = 'share' | 'save';
@@ -16,14 +15,10 @@ const FAILURE_MESSAGES: Record<ReportAction, string> = {
 export function useReportActions(file: ExportedFile) {
   const { report, system } = useServices();
   const showToast = useToast();
-  const isBusy = useRef(false);
+  const runExclusively = useExclusiveTask();
 
-  async function runAction(action: ReportAction, perform: () => Promise<void>) {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    await perform().catch(() => showToast(FAILURE_MESSAGES[action], 'error'));
-    isBusy.current = false;
-  }
+  const runAction = (action: ReportAction, perform: () => Promise<void>) =>
+    runExclusively(() => perform().catch(() => showToast(FAILURE_MESSAGES[action], 'error')));
 
   return {
     shareReport: () => runAction('share', () => system.shareFile(file)),

@@ -9,7 +9,7 @@ import type { Workout } from '@/src/types/workout';
 
 import { HEALTH_DATA_QUERY_KEY } from './healthAccess';
 
-const THUMBNAIL_QUERY_KEY = [...HEALTH_DATA_QUERY_KEY, 'routeThumbnail'];
+export const THUMBNAIL_QUERY_KEY = [...HEALTH_DATA_QUERY_KEY, 'routeThumbnail'];
 
 const MAX_CONCURRENT_READ_COUNT = 2;
 

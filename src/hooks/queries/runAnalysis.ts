@@ -7,6 +7,7 @@ import { loadRunRecording } from '@/src/features/health/loadRunRecording';
 import type { HealthSource } from '@/src/types/health';
 
 import { HEALTH_DATA_QUERY_KEY } from './healthAccess';
+import { THUMBNAIL_QUERY_KEY } from './routeThumbnail';
 
 /** Can show the consent dialog. The key is outside the health data, so no refresh repeats it. */
 function createRouteAccessQuery(queryClient: QueryClient, health: HealthSource, workoutId: string) {
@@ -16,7 +17,7 @@ function createRouteAccessQuery(queryClient: QueryClient, health: HealthSource, 
       const isGranted = await health.requestRouteAccess(workoutId);
       if (isGranted) {
         void queryClient.invalidateQueries({
-          queryKey: [...HEALTH_DATA_QUERY_KEY, 'routeThumbnail', workoutId],
+          queryKey: [...THUMBNAIL_QUERY_KEY, workoutId],
           predicate: ({ state }) => !state.data,
         });
       }
