@@ -1,8 +1,7 @@
 import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
-import { StatusMessage } from '@/src/components/ui/StatusMessage';
+import { ScrollingStatusMessage } from '@/src/components/ui/ScrollingStatusMessage';
 import { describePhotoError } from '@/src/features/card/photoError';
 
 type PhotoUnavailableProps = {
@@ -13,21 +12,17 @@ type PhotoUnavailableProps = {
 
 export function PhotoUnavailable({ error, onPickPhoto }: PhotoUnavailableProps) {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <StatusMessage
-        isError
-        icon={ImageBrokenIcon}
-        title={error ? 'Photo not added' : 'This draft needs a photo'}
-        message={
-          error
-            ? describePhotoError(error)
-            : 'Its photo is no longer on this phone. Your layout is safe and will go over the photo you pick.'
-        }
-      >
-        <Button label="Pick a photo" onPress={onPickPhoto} />
-      </StatusMessage>
-    </ScrollView>
+    <ScrollingStatusMessage
+      isError
+      icon={ImageBrokenIcon}
+      title={error ? 'Photo not added' : 'This draft needs a photo'}
+      message={
+        error
+          ? describePhotoError(error)
+          : 'Its photo is no longer on this phone. Your layout is safe and will go over the photo you pick.'
+      }
+    >
+      <Button label="Pick a photo" onPress={onPickPhoto} />
+    </ScrollingStatusMessage>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

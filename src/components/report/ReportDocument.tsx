@@ -1,10 +1,10 @@
 import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
 import { AppText } from '@/src/components/ui/AppText';
-import { StatusMessage } from '@/src/components/ui/StatusMessage';
+import { ScrollingStatusMessage } from '@/src/components/ui/ScrollingStatusMessage';
 import { useServices } from '@/src/contexts/servicesContext';
 import type { ReportFile } from '@/src/hooks/queries/report';
 import { formatCount } from '@/src/utils/formatMetrics';
@@ -25,13 +25,11 @@ export function ReportDocument({ file, summary, pageCount }: ReportFile) {
         {`${summary} · ${formatCount(pageCount, 'page').replace(' ', NO_BREAK_SPACE)}`}
       </AppText>
       {hasViewerFailed ? (
-        <ScrollView contentContainerStyle={styles.message}>
-          <StatusMessage
-            icon={FilePdfIcon}
-            title="Preview not available"
-            message="Your report is ready. Share it or save it to open it in another app."
-          />
-        </ScrollView>
+        <ScrollingStatusMessage
+          icon={FilePdfIcon}
+          title="Preview not available"
+          message="Your report is ready. Share it or save it to open it in another app."
+        />
       ) : (
         <View style={styles.viewer}>
           <PdfViewer uri={file.uri} onError={() => setHasViewerFailed(true)} />
@@ -45,5 +43,4 @@ export function ReportDocument({ file, summary, pageCount }: ReportFile) {
 const styles = StyleSheet.create({
   summary: { textAlign: 'center', paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   viewer: { flex: 1, marginHorizontal: spacing.screen, overflow: 'hidden' },
-  message: { flexGrow: 1 },
 });

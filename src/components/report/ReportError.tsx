@@ -1,8 +1,7 @@
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
-import { StatusMessage } from '@/src/components/ui/StatusMessage';
+import { ScrollingStatusMessage } from '@/src/components/ui/ScrollingStatusMessage';
 import { describeHealthError, HealthError } from '@/src/features/health/healthError';
 
 type ReportErrorProps = { error: unknown; onRetry: () => void; onBack: () => void };
@@ -12,18 +11,14 @@ const PRINT_FAILURE_MESSAGE =
 
 export function ReportError({ error, onRetry, onBack }: ReportErrorProps) {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <StatusMessage
-        isError
-        icon={WarningIcon}
-        title="Report could not be created"
-        message={error instanceof HealthError ? describeHealthError(error) : PRINT_FAILURE_MESSAGE}
-      >
-        <Button label="Retry" onPress={onRetry} />
-        <Button label="Go back" variant="plain" onPress={onBack} />
-      </StatusMessage>
-    </ScrollView>
+    <ScrollingStatusMessage
+      isError
+      icon={WarningIcon}
+      title="Report could not be created"
+      message={error instanceof HealthError ? describeHealthError(error) : PRINT_FAILURE_MESSAGE}
+    >
+      <Button label="Retry" onPress={onRetry} />
+      <Button label="Go back" variant="plain" onPress={onBack} />
+    </ScrollingStatusMessage>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,10 +1,9 @@
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { describeHealthError, getHealthErrorCode } from '@/src/features/health/healthError';
 
 import { Button } from './Button';
-import { StatusMessage } from './StatusMessage';
+import { ScrollingStatusMessage } from './ScrollingStatusMessage';
 
 type RunLoadErrorProps = { error: unknown; onRetry: () => void; onBack: () => void };
 
@@ -13,21 +12,17 @@ export function RunLoadError({ error, onRetry, onBack }: RunLoadErrorProps) {
   const isDeleted = getHealthErrorCode(error) === 'notFound';
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <StatusMessage
-        isError
-        icon={WarningIcon}
-        title={isDeleted ? 'Run not found' : 'Run could not be loaded'}
-        message={describeHealthError(error)}
-      >
-        {isDeleted ? (
-          <Button label="Back to workouts" onPress={onBack} />
-        ) : (
-          <Button label="Retry" onPress={onRetry} />
-        )}
-      </StatusMessage>
-    </ScrollView>
+    <ScrollingStatusMessage
+      isError
+      icon={WarningIcon}
+      title={isDeleted ? 'Run not found' : 'Run could not be loaded'}
+      message={describeHealthError(error)}
+    >
+      {isDeleted ? (
+        <Button label="Back to workouts" onPress={onBack} />
+      ) : (
+        <Button label="Retry" onPress={onRetry} />
+      )}
+    </ScrollingStatusMessage>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
