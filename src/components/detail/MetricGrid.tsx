@@ -4,6 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { LabeledMetric } from '@/src/components/ui/LabeledMetric';
 import type { RunMetric } from '@/src/features/workouts/runMetrics';
+import { clamp } from '@/src/utils/clamp';
 
 import { useSectionWidth } from './useSectionWidth';
 
@@ -15,7 +16,7 @@ export function MetricGrid({ metrics }: { metrics: RunMetric[] }) {
   const [widestMetricWidth, setWidestMetricWidth] = useState(MIN_COLUMN_WIDTH);
   // Four metrics form a square, which leaves none alone in the last row.
   const maxColumnCount = metrics.length === 4 ? 2 : 3;
-  const columnCount = Math.max(1, Math.min(maxColumnCount, Math.floor(width / widestMetricWidth)));
+  const columnCount = clamp(Math.floor(width / widestMetricWidth), 1, maxColumnCount);
   const minWidth = Math.floor(width / columnCount);
 
   function recordOverflow({ nativeEvent: { layout } }: LayoutChangeEvent): void {

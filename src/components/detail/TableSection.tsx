@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing, typography } from '@/constants/theme';
 import { Button } from '@/src/components/ui/Button';
 import type { Table } from '@/src/features/workouts/runTables';
+import { clamp } from '@/src/utils/clamp';
 import { formatCount } from '@/src/utils/formatMetrics';
 
 import { DetailSection } from './DetailSection';
@@ -35,7 +36,7 @@ function getTableLayout({ headers, rows }: Table, width: number): TableLayout {
   const lineLengths = hasBars ? columnLengths : columnLengths.slice(1);
   const textWidth = width - CELL_GAP * lineLengths.length - (hasBars ? MIN_BAR_WIDTH : 0);
   const fittingScale = textWidth / (sum(lineLengths) * CHARACTER_WIDTH);
-  return { columnLengths, hasBars, maxFontScale: Math.max(1, Math.min(2, fittingScale)) };
+  return { columnLengths, hasBars, maxFontScale: clamp(fittingScale, 1, 2) };
 }
 
 export function TableSection({ title, table, rowNoun, children }: TableSectionProps) {

@@ -4,6 +4,7 @@ import { spacing } from '@/constants/theme';
 import { SampleCard } from '@/src/components/card/SampleCard';
 import { FadeInView } from '@/src/components/ui/FadeInView';
 import { SAMPLE_PICTURE_SIZE } from '@/src/features/card/sample/samplePicture';
+import { clamp } from '@/src/utils/clamp';
 
 /** The height of everything else on the screen, safe areas included, at the default text size. */
 const OTHER_CONTENT_HEIGHT = 530;
@@ -18,7 +19,7 @@ export function WelcomeHero() {
   return (
     <FadeInView style={styles.hero}>
       <View style={styles.tilted}>
-        <SampleCard width={Math.min(MAX_CARD_WIDTH, Math.max(MIN_CARD_WIDTH, fittingWidth))} />
+        <SampleCard width={clamp(fittingWidth, MIN_CARD_WIDTH, MAX_CARD_WIDTH)} />
       </View>
     </FadeInView>
   );

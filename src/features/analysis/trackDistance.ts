@@ -1,5 +1,7 @@
 import { bisectLeft, bisectRight, sum } from 'd3-array';
 
+import { clamp } from '@/src/utils/clamp';
+
 import { getLast, type Curve } from './curve';
 import { measureStepsM } from './geodesy';
 import type { Track } from './track';
@@ -63,7 +65,7 @@ function bridgeGap(straightM: number, estimateM: number): { pathM: number; turnM
     return { pathM: estimateM, turnM: 0 };
   }
   const maxPathM = straightM < MIN_DETOUR_GAP_M ? straightM : MAX_DETOUR_FACTOR * straightM;
-  const pathM = Math.max(straightM, Math.min(estimateM, maxPathM));
+  const pathM = clamp(estimateM, straightM, maxPathM);
   return { pathM, turnM: Math.max(0, estimateM - pathM) };
 }
 

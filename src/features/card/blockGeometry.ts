@@ -1,9 +1,10 @@
 import type { CardBlock, CardScene } from '@/src/types/card';
 import type { Point, Rect, Size } from '@/src/types/geometry';
+import { clamp } from '@/src/utils/clamp';
 
 import { ALIGN_FRACTIONS } from './blocks/blockDrawing';
 import { drawBlock } from './blocks/drawBlock';
-import { clamp, containsRect } from './rects';
+import { containsRect } from './rects';
 
 export const MIN_BLOCK_SCALE = 0.5;
 export const MAX_BLOCK_SCALE = 3;

@@ -1,7 +1,6 @@
 import type { CardCrop, CardFormat } from '@/src/types/card';
 import type { Rect, Size } from '@/src/types/geometry';
-
-import { clamp } from './rects';
+import { clamp } from '@/src/utils/clamp';
 
 export const CARD_FORMATS: readonly CardFormat[] = ['original', '9:16', '4:5', '1:1'];
 

@@ -3,11 +3,6 @@ import type { Rect } from '@/src/types/geometry';
 /** Absorbs rounding errors, in card points. */
 export const TOLERANCE = 1e-6;
 
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.max(min, Math.min(max, value));
-}
-
 /** `rects` must not be empty. */
 export function getBoundingRect(rects: Rect[]): Rect {
   'worklet';

@@ -4,6 +4,7 @@ import { line } from 'd3-shape';
 import type { RouteShape } from '@/src/types/analysis';
 import type { Point, Rect, Size } from '@/src/types/geometry';
 import type { MapBounds } from '@/src/types/mapServices';
+import { clamp } from '@/src/utils/clamp';
 
 type Coordinate = { lat: number; lon: number };
 
@@ -27,7 +28,7 @@ const MIN_MARKER_SPACING = 24;
 
 /** Web Mercator in degrees of longitude. `y` grows southwards, as on a screen. */
 function toMercator({ lat, lon }: Coordinate): Point {
-  const clampedLat = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
+  const clampedLat = clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE);
   return { x: lon, y: -Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE };
 }
 

@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 
 import type { Split } from '@/src/types/analysis';
 import type { DistanceUnit } from '@/src/types/settings';
+import { clamp } from '@/src/utils/clamp';
 import { formatDistance } from '@/src/utils/formatMetrics';
 import { METERS_PER_UNIT } from '@/src/utils/units';
 
@@ -21,7 +22,7 @@ const MIN_BAR_FRACTION = 0.04;
 
 /** Lengths follow the square of the speed, which shows small differences without inflating noise. */
 export function getBarFraction(paceSecPerKm: number, fastestPaceSecPerKm: number): number {
-  return Math.max(MIN_BAR_FRACTION, Math.min(1, (fastestPaceSecPerKm / paceSecPerKm) ** 2));
+  return clamp((fastestPaceSecPerKm / paceSecPerKm) ** 2, MIN_BAR_FRACTION, 1);
 }
 
 /** A partial split counts as the fastest only when the run has no full split. */

@@ -1,8 +1,9 @@
 import { getBlockFrame, MAX_BLOCK_SCALE, MIN_BLOCK_SCALE } from '@/src/features/card/blockGeometry';
-import { clamp, getBoundingRect } from '@/src/features/card/rects';
+import { getBoundingRect } from '@/src/features/card/rects';
 import type { CardBlock, CardScene } from '@/src/types/card';
 import type { BlockPlacement } from '@/src/types/editor';
 import type { Point, Rect, Size } from '@/src/types/geometry';
+import { clamp } from '@/src/utils/clamp';
 
 export function getPlacement(block: CardBlock, scene: CardScene): BlockPlacement {
   return { id: block.id, frame: getBlockFrame(block, scene), scale: block.scale };

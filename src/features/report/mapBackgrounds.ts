@@ -4,6 +4,7 @@ import type { RouteShape } from '@/src/types/analysis';
 import type { Size } from '@/src/types/geometry';
 import type { MapImage, MapSnapshotRequest } from '@/src/types/mapServices';
 import type { ReportContext } from '@/src/types/report';
+import { clamp } from '@/src/utils/clamp';
 
 export type MapFallbackReason = 'disabled' | 'unavailable' | 'offline' | 'failed';
 
@@ -34,7 +35,7 @@ function scaleSize({ width, height }: Size, scale: number): Size {
 function getPixelRatio({ width, height }: Size, runCount: number): number {
   const pixelCount = MAP_BUDGET_BYTES / runCount / JPEG_BYTES_PER_PIXEL;
   const pixelRatio = Math.sqrt(pixelCount / (width * height));
-  return Math.max(MIN_PIXEL_RATIO, Math.min(MAX_PIXEL_RATIO, pixelRatio));
+  return clamp(pixelRatio, MIN_PIXEL_RATIO, MAX_PIXEL_RATIO);
 }
 
 async function takeSnapshotWithRetry(

@@ -12,7 +12,7 @@ import {
 import { ALIGN_FRACTIONS } from '@/src/features/card/blocks/blockDrawing';
 import { hasMetricValue } from '@/src/features/card/cardMetrics';
 import { getBleedArea } from '@/src/features/card/cardScene';
-import { clamp, containsRect, getBoundingRect, hasOverlap } from '@/src/features/card/rects';
+import { containsRect, getBoundingRect, hasOverlap } from '@/src/features/card/rects';
 import type {
   BlockSlot,
   CardBlock,
@@ -23,6 +23,7 @@ import type {
   TemplateRow,
 } from '@/src/types/card';
 import type { Rect } from '@/src/types/geometry';
+import { clamp } from '@/src/utils/clamp';
 
 type FilledRow = TemplateRow & { blocks: CardBlock[] };
 type FilledGroup = Omit<TemplateGroup, 'rows'> & { rows: FilledRow[] };

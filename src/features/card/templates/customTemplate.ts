@@ -14,7 +14,6 @@ import { ALIGN_FRACTIONS } from '@/src/features/card/blocks/blockDrawing';
 import { getVisibleBlocks, hasMetricValue } from '@/src/features/card/cardMetrics';
 import {
   areRectsEqual,
-  clamp,
   containsRect,
   doRectsOverlap,
   expandRect,
@@ -24,6 +23,7 @@ import {
 } from '@/src/features/card/rects';
 import type { BlockSlot, CardBlock, CardLayout, CardScene, CustomTemplate } from '@/src/types/card';
 import type { Rect } from '@/src/types/geometry';
+import { clamp } from '@/src/utils/clamp';
 
 /** Blocks up to this far apart, in card points, move together when the card changes shape. */
 const CLUSTER_DISTANCES = [24, 100];
